@@ -1,0 +1,19 @@
+const expoPreset = require('jest-expo/jest-preset');
+
+const ESM_PACKAGES = ['nanoid', 'nanoevents', 'culori'];
+const [dependencyPattern, ...otherPatterns] = expoPreset.transformIgnorePatterns;
+
+module.exports = {
+  preset: 'jest-expo',
+  resolver: 'react-native-worklets/jest/resolver',
+  testMatch: ['**/*.test.ts', '**/*.test.tsx'],
+  moduleNameMapper: { '^@/(.*)$': '<rootDir>/$1' },
+  modulePathIgnorePatterns: ['<rootDir>/dev/package.json', '/dist/'],
+  transformIgnorePatterns: [
+    dependencyPattern.replace('(?!(', `(?!(${ESM_PACKAGES.join('|')}|`),
+    ...otherPatterns,
+  ],
+  // Jest resolves globals through a proxy, which makes Math calls in DSP loops many times slower.
+  sandboxInjectedGlobals: ['Math'],
+  testTimeout: 60_000,
+};

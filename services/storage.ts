@@ -1,0 +1,5 @@
+/** Persistent key-value storage on the device. */
+export interface Storage {
+  getItem(key: string): Promise<string | null>;
+  setItem(key: string, value: string): Promise<void>;
+}

@@ -1,0 +1,11 @@
+export type RunSerially = <Result>(task: () => Promise<Result>) => Promise<Result>;
+
+/** Runs tasks one at a time, in call order. A rejection reaches only the caller of that task. */
+export function createSerialQueue(): RunSerially {
+  let previousTask: Promise<unknown> = Promise.resolve();
+  return (task) => {
+    const result = previousTask.then(task, task);
+    previousTask = result;
+    return result;
+  };
+}

@@ -15,6 +15,8 @@ export interface Random {
 }
 
 const WORD_RANGE = 2 ** 32;
+/** RMS of a uniformly distributed signed 32-bit word. */
+export const WORD_RMS = WORD_RANGE / Math.sqrt(12);
 const GOLDEN_RATIO_WORD = 0x9e3779b9;
 
 /** The MurmurHash3 finaliser: a bijection on 32 bits in which each input bit affects every other. */

@@ -1,0 +1,89 @@
+import { LinearGradient } from 'expo-linear-gradient';
+import type { ReactElement } from 'react';
+import { ActivityIndicator, type StyleProp, StyleSheet, type ViewStyle } from 'react-native';
+
+import { colors, radii, sizes, spacing } from '@/theme';
+
+import { Icon, type IconName } from './Icon';
+import { Text } from './Text';
+import { Touchable } from './Touchable';
+
+const VARIANTS = {
+  primary: { content: colors.onPrimary, fill: colors.primaryShade, border: colors.transparent },
+  secondary: { content: colors.text, fill: colors.control, border: colors.border },
+  danger: { content: colors.danger, fill: colors.dangerTint, border: colors.transparent },
+  ghost: { content: colors.selection, fill: colors.transparent, border: colors.transparent },
+};
+
+interface ButtonProps {
+  label: string;
+  onPress: () => void;
+  variant?: keyof typeof VARIANTS;
+  icon?: IconName;
+  isCompact?: boolean;
+  isDisabled?: boolean;
+  /** Shows a spinner in place of the icon and disables the button. */
+  isBusy?: boolean;
+  accessibilityHint?: string;
+  style?: StyleProp<ViewStyle>;
+}
+
+export function Button({
+  label,
+  onPress,
+  variant = 'primary',
+  icon,
+  isCompact = false,
+  isDisabled = false,
+  isBusy = false,
+  accessibilityHint,
+  style,
+}: ButtonProps): ReactElement {
+  const { content, fill, border } = VARIANTS[variant];
+  return (
+    <Touchable
+      aria-label={label}
+      aria-busy={isBusy}
+      accessibilityHint={accessibilityHint}
+      disabled={isDisabled || isBusy}
+      onPress={onPress}
+      style={[
+        styles.button,
+        isCompact && styles.compact,
+        { backgroundColor: fill, borderColor: border },
+        variant === 'primary' && styles.borderless,
+        style,
+      ]}
+    >
+      {variant === 'primary' && (
+        <LinearGradient
+          colors={[colors.primary, colors.primaryShade]}
+          style={StyleSheet.absoluteFill}
+        />
+      )}
+      {isBusy && <ActivityIndicator aria-label={label} color={content} />}
+      {!isBusy && icon && <Icon name={icon} size={isCompact ? 17 : 20} color={content} />}
+      <Text preset={isCompact ? 'label' : 'button'} color={content} isCentered style={styles.label}>
+        {label}
+      </Text>
+    </Touchable>
+  );
+}
+
+const styles = StyleSheet.create({
+  button: {
+    minHeight: sizes.button,
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: spacing.sm,
+    paddingHorizontal: spacing.xl,
+    paddingVertical: spacing.sm,
+    borderRadius: radii.lg,
+    borderWidth: 1,
+    overflow: 'hidden',
+  },
+  compact: { minHeight: sizes.touchTarget, paddingHorizontal: spacing.lg },
+  borderless: { borderWidth: 0 },
+  label: { flexShrink: 1 },
+});

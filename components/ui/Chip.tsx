@@ -1,0 +1,65 @@
+import type { ReactElement } from 'react';
+import { type LayoutChangeEvent, type StyleProp, StyleSheet, type ViewStyle } from 'react-native';
+
+import { colors, radii, sizes, spacing } from '@/theme';
+
+import { Text } from './Text';
+import { Touchable } from './Touchable';
+
+const UNSELECTED_COLORS = { content: colors.text, fill: colors.control, border: colors.border };
+const SELECTED_COLORS = {
+  selection: { content: colors.onSelection, fill: colors.selection, border: colors.selection },
+  warm: { content: colors.onSelection, fill: colors.warm, border: colors.warm },
+};
+
+interface ChipProps {
+  label: string;
+  isSelected: boolean;
+  onPress: () => void;
+  /** `radio` for one choice of several, inside a `radiogroup`; `checkbox` for independent choices. */
+  role?: 'radio' | 'checkbox';
+  tone?: keyof typeof SELECTED_COLORS;
+  /** The full name, when `label` is an abbreviation. */
+  accessibilityLabel?: string;
+  onLayout?: (event: LayoutChangeEvent) => void;
+  style?: StyleProp<ViewStyle>;
+}
+
+export function Chip({
+  label,
+  isSelected,
+  onPress,
+  role = 'radio',
+  tone = 'selection',
+  accessibilityLabel = label,
+  onLayout,
+  style,
+}: ChipProps): ReactElement {
+  const { content, fill, border } = isSelected ? SELECTED_COLORS[tone] : UNSELECTED_COLORS;
+  return (
+    <Touchable
+      role={role}
+      aria-label={accessibilityLabel}
+      aria-checked={isSelected}
+      onPress={onPress}
+      onLayout={onLayout}
+      style={[styles.chip, { backgroundColor: fill, borderColor: border }, style]}
+    >
+      <Text preset="label" color={content} isCentered>
+        {label}
+      </Text>
+    </Touchable>
+  );
+}
+
+const styles = StyleSheet.create({
+  chip: {
+    minWidth: sizes.touchTarget,
+    minHeight: sizes.touchTarget,
+    alignItems: 'center',
+    justifyContent: 'center',
+    paddingHorizontal: spacing.lg,
+    borderRadius: radii.pill,
+    borderWidth: 1,
+  },
+});

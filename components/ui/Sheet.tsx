@@ -1,0 +1,157 @@
+import { useIsFocused } from 'expo-router';
+import { LinearGradient } from 'expo-linear-gradient';
+import type { ReactElement, ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { KeyboardAvoidingView, Pressable, ScrollView, StyleSheet, View } from 'react-native';
+import { GestureDetector } from 'react-native-gesture-handler';
+import Animated, { useAnimatedStyle } from 'react-native-reanimated';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { colors, radii, sizes, spacing } from '@/theme';
+
+import { IconButton } from './IconButton';
+import { Text } from './Text';
+import { useIsEntering } from './useIsEntering';
+import { useLayout } from './useLayout';
+import { useSheetMotion } from './useSheetMotion';
+
+interface SheetProps {
+  title: string;
+  subtitle?: string;
+  /** A picture in place of the title row. `title` still names the sheet. */
+  hero?: ReactNode;
+  /** Pinned below the scrolling content, unless the screen is too short for that. */
+  footer?: ReactNode;
+  /** The share of the screen's height that the sheet may take, when the screen is not short. */
+  maxHeightFraction?: number;
+  /** Leaves the screen behind undimmed. */
+  isScrimClear?: boolean;
+  children: ReactNode;
+}
+
+/**
+ * The content of a `transparentModal` route. A drag, the scrim, the close button and Back leave
+ * the route; so does `useCloseScreen`.
+ */
+export function Sheet({
+  title,
+  subtitle,
+  hero,
+  footer,
+  maxHeightFraction = 1,
+  isScrimClear = false,
+  children,
+}: SheetProps): ReactElement {
+  const { t } = useTranslation();
+  const insets = useSafeAreaInsets();
+  const { height, isShort } = useLayout();
+  const isFocused = useIsFocused();
+  const isEntering = useIsEntering();
+  const { offset, dragGesture, dismiss } = useSheetMotion();
+  const sheetStyle = useAnimatedStyle(() => ({ transform: [{ translateY: offset.get() }] }));
+  const scrimStyle = useAnimatedStyle(() => ({ opacity: 1 - offset.get() / height }));
+
+  return (
+    <KeyboardAvoidingView
+      behavior="padding"
+      inert={!isFocused}
+      style={[styles.root, { paddingTop: insets.top + spacing.sm }]}
+    >
+      {!isScrimClear && <Animated.View style={[styles.scrim, scrimStyle]} />}
+      <Pressable aria-hidden tabIndex={-1} onPress={dismiss} style={StyleSheet.absoluteFill} />
+      <Animated.View
+        role="dialog"
+        aria-modal
+        aria-label={title}
+        onAccessibilityEscape={dismiss}
+        style={[styles.sheet, !isShort && { maxHeight: height * maxHeightFraction }, sheetStyle]}
+      >
+        {!hero && (
+          <LinearGradient
+            colors={[colors.surfaceRaised, colors.background]}
+            style={StyleSheet.absoluteFill}
+          />
+        )}
+        <GestureDetector gesture={dragGesture}>
+          <View collapsable={false} style={[styles.header, hero ? styles.floatingHeader : null]}>
+            <View style={styles.handle} />
+            <View style={styles.titleRow}>
+              <View style={styles.titles}>
+                {!hero && (
+                  <Text role="heading" preset="heading">
+                    {title}
+                  </Text>
+                )}
+                {subtitle !== undefined && (
+                  <Text preset="caption" color={colors.textSecondary}>
+                    {subtitle}
+                  </Text>
+                )}
+              </View>
+              <IconButton
+                icon="close"
+                variant={hero ? 'glass' : 'outlined'}
+                label={t('common.close')}
+                onPress={dismiss}
+              />
+            </View>
+          </View>
+        </GestureDetector>
+        <ScrollView
+          keyboardShouldPersistTaps="handled"
+          indicatorStyle="white"
+          tabIndex={0}
+          style={styles.scroller}
+        >
+          {hero}
+          <View style={styles.content}>
+            {children}
+            {isShort && footer}
+          </View>
+        </ScrollView>
+        {!isShort && footer ? <View style={styles.footer}>{footer}</View> : null}
+        <View style={{ height: insets.bottom }} />
+      </Animated.View>
+      {isEntering && <View style={StyleSheet.absoluteFill} />}
+    </KeyboardAvoidingView>
+  );
+}
+
+const styles = StyleSheet.create({
+  root: { flex: 1, alignItems: 'center', justifyContent: 'flex-end', overflow: 'hidden' },
+  scrim: { ...StyleSheet.absoluteFill, backgroundColor: colors.scrim },
+  sheet: {
+    flexShrink: 1,
+    width: '100%',
+    maxWidth: sizes.maxContentWidth,
+    borderTopLeftRadius: radii.lg,
+    borderTopRightRadius: radii.lg,
+    backgroundColor: colors.background,
+    boxShadow: `0 0 0 1px ${colors.border}`,
+    overflow: 'hidden',
+  },
+  header: { gap: spacing.sm, paddingHorizontal: sizes.screenMargin, paddingVertical: spacing.sm },
+  floatingHeader: { position: 'absolute', top: 0, start: 0, end: 0, zIndex: 1 },
+  handle: {
+    width: 40,
+    height: 4,
+    alignSelf: 'center',
+    borderRadius: radii.pill,
+    backgroundColor: colors.handle,
+  },
+  titleRow: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
+  titles: { flex: 1 },
+  scroller: { flexGrow: 0 },
+  content: {
+    gap: spacing.md,
+    paddingHorizontal: sizes.screenMargin,
+    paddingTop: spacing.sm,
+    paddingBottom: spacing.md,
+  },
+  footer: {
+    gap: spacing.sm,
+    paddingHorizontal: sizes.screenMargin,
+    paddingTop: spacing.sm,
+    paddingBottom: spacing.md,
+  },
+});

@@ -1,0 +1,9 @@
+import 'react-native';
+
+// HTML attributes that react-native-web forwards to the DOM. Native views ignore them.
+declare module 'react-native' {
+  interface ViewProps {
+    dir?: 'ltr' | 'rtl';
+    inert?: boolean;
+  }
+}

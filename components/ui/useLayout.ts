@@ -1,0 +1,26 @@
+import { useWindowDimensions } from 'react-native';
+
+const LARGE_TEXT_MIN_SCALE = 1.3;
+const SHORT_MAX_HEIGHT = 480;
+
+interface Layout {
+  width: number;
+  height: number;
+  fontScale: number;
+  isLargeText: boolean;
+  /** Few lines of text fit: a phone in landscape, or large text. Nothing should be pinned. */
+  isShort: boolean;
+  isPhoneLandscape: boolean;
+}
+
+export function useLayout(): Layout {
+  const { width, height, fontScale } = useWindowDimensions();
+  return {
+    width,
+    height,
+    fontScale,
+    isLargeText: fontScale >= LARGE_TEXT_MIN_SCALE,
+    isShort: height / fontScale <= SHORT_MAX_HEIGHT,
+    isPhoneLandscape: width > height && height <= SHORT_MAX_HEIGHT,
+  };
+}

@@ -6,6 +6,7 @@ import type { DeviceLocale } from './deviceLocale';
 import type { Display } from './display';
 import type { Haptics } from './haptics';
 import type { Lifecycle } from './lifecycle';
+import type { Log } from './log';
 import type { Mic } from './mic';
 import type { Notifications } from './notifications';
 import type { Storage } from './storage';
@@ -22,6 +23,7 @@ export interface Services {
   display: Display;
   haptics: Haptics;
   lifecycle: Lifecycle;
+  log: Log;
   mic: Mic;
   notifications: Notifications;
   storage: Storage;

@@ -1,0 +1,5 @@
+import type { Log } from '@/services/log';
+
+export function createPhoneLog(): Log {
+  return { logError: (message, cause) => console.error(message, cause) };
+}

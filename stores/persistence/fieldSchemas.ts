@@ -1,0 +1,21 @@
+import { z } from 'zod';
+
+import { SOUND_IDS } from '@/domain/sound';
+
+export function createRangeSchema(range: { minimum: number; maximum: number }): z.ZodNumber {
+  return z.number().min(range.minimum).max(range.maximum);
+}
+
+export const fractionSchema = createRangeSchema({ minimum: 0, maximum: 1 });
+export const isoTimeSchema = z.iso.datetime();
+export const timeOfDaySchema = z.iso.time({ precision: -1 });
+
+export const layersSchema = z
+  .array(
+    z.object({ soundId: z.enum(SOUND_IDS), volume: fractionSchema, intensity: fractionSchema }),
+  )
+  .min(1)
+  .refine(
+    (layers) => new Set(layers.map((layer) => layer.soundId)).size === layers.length,
+    'A soundId occurs in more than one layer',
+  );

@@ -1,0 +1,44 @@
+import { requiresPro } from '@/data/freeTier';
+import { applyBirdsong } from '@/domain/dawnRise';
+import { isUnlocked } from '@/domain/entitlement';
+import { getOutputGain } from '@/domain/gain';
+import type { Selection } from '@/domain/mix';
+import type { Layer } from '@/domain/sound';
+
+import type { Stores } from './index';
+
+/** The preview while there is one, else the session. */
+export function selectActiveSelection({ player, session }: Stores): Selection {
+  return player.getState().preview ?? session.getState();
+}
+
+export function selectAudibleLayers(stores: Stores): Layer[] {
+  return applyBirdsong(selectActiveSelection(stores).layers, stores.wake.getState().birdsong);
+}
+
+export function selectIsUnlocked({ entitlement }: Stores): boolean {
+  return isUnlocked(entitlement.getState());
+}
+
+/** Whether the user may only preview `selection`. */
+export function selectIsLocked(stores: Stores, selection: Selection): boolean {
+  return !selectIsUnlocked(stores) && requiresPro(selection);
+}
+
+export function selectOutputGain(stores: Stores, nowMs: number): number {
+  const { status, preview, transition } = stores.player.getState();
+  return getOutputGain(
+    {
+      isPlaying: status === 'playing',
+      masterVolume: stores.session.getState().masterVolume,
+      volumeCap: stores.nursery.getState().volumeCap,
+      timer: stores.timer.getState(),
+      watchRamp: stores.watch.getState().windDown.ramp,
+      cryRamp: stores.cry.getState().response.ramp,
+      dawnRise: stores.wake.getState().rise,
+      preview,
+      transition,
+    },
+    nowMs,
+  );
+}

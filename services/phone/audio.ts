@@ -1,7 +1,7 @@
 import { AudioManager, PlaybackNotificationManager } from 'react-native-audio-api';
 
 import type { Listener } from '@/domain/events';
-import { AudioRoute } from '@/modules/audio-route';
+import { type AudioRouteModule, requireAudioRouteModule } from '@/modules/audio-route';
 import type { Audio, AudioEvent } from '@/services/audio';
 
 import { type AudioDevice, openAudioDevice } from './audioDevice';
@@ -9,7 +9,7 @@ import { createAudioEventChannel } from './audioEventChannel';
 import { createNowPlayingControls } from './audioNowPlaying';
 
 /** Registers listeners only. It neither activates the audio session nor takes the audio focus. */
-function forwardSystemEvents(emit: Listener<AudioEvent>): void {
+function forwardSystemEvents(audioRoute: AudioRouteModule, emit: Listener<AudioEvent>): void {
   AudioManager.addSystemEventListener('interruption', ({ type, shouldResume }) =>
     emit(
       type === 'began'
@@ -21,7 +21,7 @@ function forwardSystemEvents(emit: Listener<AudioEvent>): void {
   AudioManager.addSystemEventListener('routeChange', ({ reason }) => {
     if (reason === 'OldDeviceUnavailable') emit({ type: 'outputDisconnected' });
   });
-  AudioRoute.addListener('onBecomingNoisy', () => emit({ type: 'outputDisconnected' }));
+  audioRoute.addListener('onBecomingNoisy', () => emit({ type: 'outputDisconnected' }));
   PlaybackNotificationManager.addEventListener('playbackNotificationPlay', () =>
     emit({ type: 'remotePlay' }),
   );
@@ -32,6 +32,7 @@ function forwardSystemEvents(emit: Listener<AudioEvent>): void {
 
 /** Plays through react-native-audio-api. The device opens on first use. */
 export function createPhoneAudio(): Audio {
+  const audioRoute = requireAudioRouteModule();
   const { emit, subscribe } = createAudioEventChannel<AudioEvent>();
   let device: AudioDevice | null = null;
 
@@ -39,7 +40,7 @@ export function createPhoneAudio(): Audio {
     return (device ??= openAudioDevice((blockId) => emit({ type: 'blockEnded', blockId })));
   }
 
-  forwardSystemEvents(emit);
+  forwardSystemEvents(audioRoute, emit);
 
   return {
     enqueueBlock: (leftSamples, rightSamples) =>
@@ -61,7 +62,7 @@ export function createPhoneAudio(): Audio {
     },
     rampGain: (targetGain, durationMs) => getDevice().rampGain(targetGain, durationMs),
     ...createNowPlayingControls(),
-    getOutputRoute: () => AudioRoute.getOutputRoute(),
+    getOutputRoute: () => audioRoute.getOutputRoute(),
     subscribe,
   };
 }

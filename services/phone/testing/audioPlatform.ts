@@ -124,10 +124,10 @@ jest.mock('react-native-worklets', () => ({
 }));
 
 jest.mock('@/modules/audio-route', () => ({
-  AudioRoute: {
+  requireAudioRouteModule: () => ({
     addListener: (name: string, listener: () => void) => mockRouteEvents.on(name, listener),
     getOutputRoute: async () => ({ isSpeaker: true, systemVolume: 0.5 }),
-  },
+  }),
 }));
 
 /** Runs native tasks and delivers native events until none is left. */

@@ -1,6 +1,11 @@
 import { clamp } from '@/domain/math';
 import type { SoundEvent, SoundId } from '@/domain/sound';
 
+import { createBirdsong } from './generators/birdsong';
+import { createBoxFan } from './generators/boxFan';
+import { createCrickets } from './generators/crickets';
+import { createFire } from './generators/fire';
+import { createHeartbeat } from './generators/heartbeat';
 import {
   createBrownNoise,
   createGrayNoise,
@@ -8,6 +13,12 @@ import {
   createPinkNoise,
   createWhiteNoise,
 } from './generators/noise';
+import { createOcean } from './generators/ocean';
+import { createRain } from './generators/rain';
+import { createStream } from './generators/stream';
+import { createThunder } from './generators/thunder';
+import { createTrain } from './generators/train';
+import { createWind } from './generators/wind';
 import { advanceBus, createBus } from './primitives/bus';
 import { createRandom } from './primitives/random';
 import type { CreateSoundModel } from './soundModel';
@@ -33,17 +44,17 @@ const SOUND_MODELS: Record<SoundId, CreateSoundModel> = {
   brown: createBrownNoise,
   gray: createGrayNoise,
   green: createGreenNoise,
-  boxFan: createGreenNoise,
-  rain: createPinkNoise,
-  wind: createGreenNoise,
-  ocean: createPinkNoise,
-  fire: createBrownNoise,
-  thunder: createBrownNoise,
-  birdsong: createGreenNoise,
-  crickets: createGreenNoise,
-  stream: createGreenNoise,
-  heartbeat: createBrownNoise,
-  train: createBrownNoise,
+  boxFan: createBoxFan,
+  rain: createRain,
+  wind: createWind,
+  ocean: createOcean,
+  fire: createFire,
+  thunder: createThunder,
+  birdsong: createBirdsong,
+  crickets: createCrickets,
+  stream: createStream,
+  heartbeat: createHeartbeat,
+  train: createTrain,
 };
 
 const MINIMUM_SAMPLE_RATE = 8_000;

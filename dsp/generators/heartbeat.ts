@@ -1,0 +1,113 @@
+import { interpolate, interpolateGeometrically } from '@/domain/math';
+import { addChirp } from '@/dsp/primitives/chirp';
+import { createDrift } from '@/dsp/primitives/drift';
+import { createNoiseBand } from '@/dsp/primitives/noiseBand';
+import { createScheduler } from '@/dsp/primitives/scheduler';
+import type { ModelContext, RenderQuantum } from '@/dsp/soundModel';
+
+const RESTING_BEATS_PER_MINUTE = 54;
+const QUICK_BEATS_PER_MINUTE = 96;
+/** The mitral and tricuspid valves close. */
+const FIRST_SOUND = { amplitude: 0.2, startHz: 150, endHz: 42, durationSeconds: 0.14 };
+/** The aortic and pulmonary valves close. */
+const SECOND_SOUND = { amplitude: 0.12, startHz: 180, endHz: 55, durationSeconds: 0.09 };
+/** The valve's own short vibration, which a small speaker can reproduce. */
+const VALVE = { amplitudeRatio: 0.5, frequencyRatio: 2.3, durationRatio: 0.4 };
+/** The valves of the heart's right side close this much later. */
+const SPLIT_SECONDS = 0.006;
+/** Blood that flows after each contraction. */
+const FLOW = { level: 0.006, pulseLevel: 0.006, frequencyHz: 170, decaySeconds: 0.25 };
+/** The heart speeds up with each breath in. */
+const BREATH = { beatCount: 4.6, depth: 0.03 };
+const FIRST_BEAT_SECONDS = 0.01;
+
+/** A fast rise and a long fall, with a peak of 1 at a quarter of the duration. */
+function getThumpLevel(fraction: number): number {
+  return Math.sin(Math.PI * Math.sqrt(fraction)) ** 3;
+}
+
+/** Resting to quick. */
+export function createHeartbeat({ output, random, reportEvent }: ModelContext): RenderQuantum {
+  const { quantumSeconds } = output;
+  const flow = createNoiseBand(output, random.drawSeed());
+  const scheduler = createScheduler(quantumSeconds);
+  const arousal = createDrift(random, 40, quantumSeconds);
+  const pulseDecay = Math.exp(-quantumSeconds / FLOW.decaySeconds);
+  let periodSeconds = 1;
+  let brightness = 1;
+  let breathFraction = random.drawFraction();
+  let pulse = 0;
+  let isFirstQuantum = true;
+
+  function addThump(sound: typeof FIRST_SOUND, delaySeconds: number, pan: number): void {
+    const pitch = brightness * random.drawUniform(0.94, 1.06);
+    addChirp(output, {
+      delaySeconds,
+      pan,
+      amplitude: sound.amplitude * random.drawUniform(0.9, 1),
+      durationSeconds: sound.durationSeconds,
+      getFrequencyHz: (fraction) =>
+        pitch * interpolateGeometrically(sound.startHz, sound.endHz, fraction),
+      getLevel: getThumpLevel,
+      harmonicRatio: 0,
+    });
+  }
+
+  function addHeartSound(sound: typeof FIRST_SOUND, strength: number, delaySeconds: number): void {
+    const body = { ...sound, amplitude: sound.amplitude * strength };
+    const valve = {
+      amplitude: body.amplitude * VALVE.amplitudeRatio,
+      startHz: body.startHz * VALVE.frequencyRatio,
+      endHz: body.startHz,
+      durationSeconds: body.durationSeconds * VALVE.durationRatio,
+    };
+    for (const part of [body, valve]) {
+      addThump(part, delaySeconds, -0.9);
+      addThump(part, delaySeconds + SPLIT_SECONDS * random.drawUniform(0.15, 0.4), 0.9);
+    }
+    pulse = 1;
+  }
+
+  /** Announces a beat, and announces the next one when this one sounds. */
+  function scheduleBeat(onsetSeconds: number): void {
+    breathFraction = (breathFraction + 1 / BREATH.beatCount) % 1;
+    const breath = Math.sin(2 * Math.PI * breathFraction);
+    const strength = 0.9 + 0.06 * breath + random.drawUniform(-0.04, 0.04);
+    const systoleSeconds = 0.33 * Math.sqrt(periodSeconds);
+    reportEvent({
+      kind: 'beat',
+      delaySeconds: onsetSeconds,
+      attackSeconds: FIRST_SOUND.durationSeconds / 4,
+      durationSeconds: systoleSeconds + SECOND_SOUND.durationSeconds,
+      strength,
+    });
+    scheduler.schedule(onsetSeconds, (delaySeconds) => {
+      addHeartSound(FIRST_SOUND, strength, delaySeconds);
+      const variation = 1 - BREATH.depth * breath + random.drawUniform(-0.01, 0.01);
+      scheduleBeat(delaySeconds + periodSeconds * variation);
+    });
+    scheduler.schedule(onsetSeconds + systoleSeconds, (delaySeconds) =>
+      addHeartSound(SECOND_SOUND, strength, delaySeconds),
+    );
+  }
+
+  return (intensity) => {
+    const beatsPerMinute = interpolateGeometrically(
+      RESTING_BEATS_PER_MINUTE,
+      QUICK_BEATS_PER_MINUTE,
+      intensity,
+    );
+    periodSeconds = 60 / (beatsPerMinute * (1 + 0.03 * arousal.advance()));
+    brightness = interpolate(0.92, 1.12, intensity);
+    if (isFirstQuantum) scheduleBeat(FIRST_BEAT_SECONDS);
+    isFirstQuantum = false;
+
+    scheduler.advance();
+    pulse *= pulseDecay;
+    flow.render({
+      type: 'lowPass',
+      frequencyHz: FLOW.frequencyHz * brightness,
+      level: FLOW.level + FLOW.pulseLevel * pulse,
+    });
+  };
+}

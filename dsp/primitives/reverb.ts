@@ -1,0 +1,55 @@
+import { convertDecibelsToGain } from '@/domain/math';
+
+import { type Bus, shiftSamples } from './bus';
+
+export interface ReverbOptions {
+  /** Time to decay by 60 dB. */
+  decaySeconds: number;
+  /** Gain of the first reflections, relative to the direct sound. */
+  wetGain: number;
+}
+
+export interface Reverb {
+  /** Adds reverberation to the current quantum of the bus. */
+  render(): void;
+}
+
+/** Round trips to four reflectors, in ratios that keep their echoes from coinciding. */
+const DELAYS_SECONDS = [0.0173, 0.0291, 0.0437, 0.0619];
+
+/** A feedback delay network of four lines with a Hadamard matrix: open air among trees. */
+export function createReverb(bus: Bus, { decaySeconds, wetGain }: ReverbOptions): Reverb {
+  const delays = DELAYS_SECONDS.map((seconds) => Math.round(seconds * bus.sampleRate));
+  const lines = delays.map((delay) => new Float32Array(delay + bus.frameCount));
+  const meanDelaySeconds = DELAYS_SECONDS.reduce((sum, seconds) => sum + seconds) / lines.length;
+  // Halving makes the Hadamard matrix orthogonal.
+  const feedbackGain = convertDecibelsToGain((-60 * meanDelaySeconds) / decaySeconds) / 2;
+
+  return {
+    render() {
+      const { left, right, frameCount } = bus;
+      const [line1, line2, line3, line4] = lines;
+      const [delay1, delay2, delay3, delay4] = delays;
+      // Hermes reads a local variable faster than a captured one.
+      const feedback = feedbackGain;
+      const wet = wetGain;
+      for (let index = 0; index < frameCount; index++) {
+        const echo1 = line1[index];
+        const echo2 = line2[index];
+        const echo3 = line3[index];
+        const echo4 = line4[index];
+        const leftSample = left[index];
+        const rightSample = right[index];
+        const leftEcho = echo1 + echo4;
+        const rightEcho = echo2 + echo3;
+        left[index] = leftSample + wet * leftEcho;
+        right[index] = rightSample + wet * rightEcho;
+        line1[index + delay1] = feedback * (leftEcho + rightEcho) + rightSample;
+        line2[index + delay2] = feedback * (leftEcho - rightEcho) + leftSample;
+        line3[index + delay3] = feedback * (echo1 - echo4 + echo2 - echo3) + rightSample;
+        line4[index + delay4] = feedback * (echo1 - echo4 - echo2 + echo3) - leftSample;
+      }
+      for (const line of lines) shiftSamples(line, frameCount, line.length);
+    },
+  };
+}

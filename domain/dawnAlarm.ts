@@ -4,6 +4,7 @@ import { resolveTimeOnDay, type TimeOfDay } from './time';
 
 export const RISE_RANGE_MIN = { minimum: 10, maximum: 40 };
 export const TARGET_VOLUME_RANGE = { minimum: 0.1, maximum: 1 };
+export const SNOOZE_MIN = 9;
 
 export interface DawnSettings {
   enabled: boolean;

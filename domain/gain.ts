@@ -3,6 +3,9 @@ import { getPreviewGain, type Preview } from './preview';
 import { getProgress, getRampGain, type Ramp } from './ramp';
 import { getTimerGain, type TimerState } from './timer';
 
+export const PLAY_FADE_MS = 600;
+export const PAUSE_FADE_MS = 300;
+
 /** A glide from the gain before a command to the gain after it, so that no command jumps. */
 export interface GainTransition {
   fromGain: number;

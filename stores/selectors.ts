@@ -1,7 +1,9 @@
 import { requiresPro } from '@/data/freeTier';
+import { getNextWakeMs } from '@/domain/dawnAlarm';
 import { applyBirdsong } from '@/domain/dawnRise';
-import { isUnlocked } from '@/domain/entitlement';
+import { getAccessEndMs, isUnlocked } from '@/domain/entitlement';
 import { getOutputGain } from '@/domain/gain';
+import { type Language, resolveLanguage } from '@/domain/language';
 import type { Selection } from '@/domain/mix';
 import type { Layer } from '@/domain/sound';
 
@@ -41,4 +43,13 @@ export function selectOutputGain(stores: Stores, nowMs: number): number {
     },
     nowMs,
   );
+}
+
+export function selectLanguage({ settings, device }: Stores): Language {
+  return resolveLanguage(settings.getState().language, device.getState().locale.languageTags);
+}
+
+/** The next wake time that Dawn will ring at, else null. */
+export function selectNextWakeMs({ dawn, entitlement }: Stores): number | null {
+  return getNextWakeMs(dawn.getState(), getAccessEndMs(entitlement.getState()));
 }

@@ -1,0 +1,6 @@
+import { useCommandLink } from '@/hooks/useCommandLink';
+
+export default function CommandRoute(): null {
+  useCommandLink();
+  return null;
+}

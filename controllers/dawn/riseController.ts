@@ -1,0 +1,92 @@
+import type { ControllerContext, TimeDriven } from '@/controllers/context';
+import { glideThrough } from '@/controllers/gainTransition';
+import { createRise } from '@/domain/dawnRise';
+import { createConstantRamp } from '@/domain/ramp';
+import { MINUTE_MS } from '@/domain/time';
+import { cancelTimer } from '@/domain/timer';
+import { selectNextWakeMs, selectOutputGain } from '@/stores/selectors';
+
+const HANDOVER_DURATION_MS = 1000;
+
+export interface RiseController extends TimeDriven {
+  /** Rises from the present gain, or from `fromGain`, to Dawn's target at `endMs`. Ends the timer. */
+  startRise(endMs: number, fromGain?: number): void;
+  /** Glides to `gain` and stays there, in place of the master volume. */
+  holdGain(gain: number): void;
+  /** Glides back to the master volume. */
+  endRise(): void;
+}
+
+/** Raises sound that is playing during the minutes before the wake time. */
+export function createRiseController(context: ControllerContext): RiseController {
+  const { services, stores } = context;
+  const { dawn, wake, player, timer } = stores;
+  /** The wake time whose rise the user has ended. It rings as an alarm instead. */
+  let declinedWakeMs: number | null = null;
+
+  function startRise(endMs: number, fromGain?: number): void {
+    const nowMs = services.clock.getNowMs();
+    const { transition } = player.getState();
+    // During a fade-in, the rise starts from the level that the fade is heading for.
+    const currentGain = selectOutputGain(stores, Math.max(nowMs, transition?.endMs ?? nowMs));
+    const targetGain = Math.min(dawn.getState().targetVolume, stores.nursery.getState().volumeCap);
+    wake.setState({ rise: createRise(fromGain ?? currentGain, targetGain, nowMs, endMs) });
+    if (timer.getState().status !== 'idle') timer.setState(cancelTimer(timer.getState()));
+  }
+
+  function holdGain(gain: number): void {
+    const rise = createConstantRamp(gain);
+    glideThrough(context, HANDOVER_DURATION_MS, () => wake.setState({ rise }));
+  }
+
+  function endRise(): void {
+    if (wake.getState().rise === null) return;
+    glideThrough(context, HANDOVER_DURATION_MS, () => wake.setState({ rise: null }));
+  }
+
+  /** The wake time whose rise window contains `nowMs`, else null. */
+  function getWindowWakeMs(nowMs: number): number | null {
+    const wakeMs = selectNextWakeMs(stores);
+    const riseMs = dawn.getState().riseMin * MINUTE_MS;
+    return wakeMs !== null && nowMs >= wakeMs - riseMs ? wakeMs : null;
+  }
+
+  function declineRise(): void {
+    declinedWakeMs = getWindowWakeMs(services.clock.getNowMs());
+    endRise();
+  }
+
+  stores.session.subscribe(({ masterVolume }, previous) => {
+    if (masterVolume !== previous.masterVolume && wake.getState().rise !== null) declineRise();
+  });
+  // A timer started inside the window asks for quiet, and a rise would end it at once.
+  timer.subscribe(({ startedAt }, previous) => {
+    if (startedAt !== null && startedAt !== previous.startedAt) declineRise();
+  });
+  player.subscribe(({ status }, previous) => {
+    if (status === 'paused' && previous.status !== 'paused') endRise();
+  });
+  dawn.subscribe(({ targetVolume }, previous) => {
+    const { rise, test } = wake.getState();
+    if (rise === null || targetVolume === previous.targetVolume) return;
+    if (test === null) startRise(rise.endMs);
+    else holdGain(targetVolume);
+  });
+
+  return {
+    startRise,
+    endRise,
+    holdGain,
+
+    advanceTime(nowMs) {
+      const { rise, birdsong, ringingSinceMs } = wake.getState();
+      if (ringingSinceMs !== null || birdsong !== 'off') return;
+
+      const { status, preview } = player.getState();
+      const wakeMs = getWindowWakeMs(nowMs);
+      if (wakeMs === null || wakeMs === declinedWakeMs) endRise();
+      else if (status === 'playing' && preview === null && rise?.endMs !== wakeMs)
+        startRise(wakeMs);
+    },
+  };
+}

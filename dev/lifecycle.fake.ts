@@ -1,0 +1,21 @@
+import type { Lifecycle } from '@/services/lifecycle';
+
+import { createEmitter } from './createEmitter';
+
+export interface FakeLifecycle extends Lifecycle {
+  setForeground(isForeground: boolean): void;
+}
+
+export function createFakeLifecycle(): FakeLifecycle {
+  const { emit, subscribe } = createEmitter<boolean>();
+  let isForeground = true;
+  return {
+    subscribe,
+    isForeground: () => isForeground,
+    setForeground(newValue) {
+      if (newValue === isForeground) return;
+      isForeground = newValue;
+      emit(isForeground);
+    },
+  };
+}

@@ -29,6 +29,7 @@ const PHRASE = {
 };
 const BUZZ_HZ = 70;
 const HARMONIC_RATIO = 0.025;
+const TREES = { sizeSeconds: 0.062, decaySeconds: 0.9, wetGain: 0.16 };
 /** Air in the treetops. */
 const FOREST_AIR = { level: 0.004, frequencyHz: 350, q: 0.3 };
 
@@ -36,7 +37,7 @@ const FOREST_AIR = { level: 0.004, frequencyHz: 350, q: 0.3 };
 export function createBirdsong({ output, random }: ModelContext): RenderQuantum {
   const { quantumSeconds } = output;
   const forestAir = createNoiseBand(output, random.drawSeed());
-  const reverb = createReverb(output, { decaySeconds: 0.9, wetGain: 0.16 });
+  const reverb = createReverb(output, TREES);
   const scheduler = createScheduler(quantumSeconds);
   const breeze = createDrift(random, 8, quantumSeconds);
   const liveliness = createDrift(random, 70, quantumSeconds);

@@ -15,24 +15,28 @@ interface Cricket {
   pan: number;
 }
 
-/** Amplitude by rank, nearest first. Intensity decides how many of them sing. */
-const AMPLITUDES = [0.085, 0.05, 0.034, 0.03, 0.028, 0.026, 0.024, 0.022];
+/** Crickets are ranked by distance, nearest first. Intensity decides how many of them sing. */
+const SINGERS = { nearestAmplitude: 0.12, falloffExponent: 1.1 };
+const MOST_SINGERS = 7;
 const FEWEST_SINGERS = 2;
+/** The resonance of the wings, and the interval between chirps. */
+const CARRIER = { frequencyHz: 4300, chirpPeriodSeconds: 0.46 };
 /** Each closing stroke of the wings is one pulse, and its pitch falls as the stroke slows. */
-const PULSE = { dutyCycle: 0.62, pitchFall: 0.07, harmonicRatio: 0.03 };
+const PULSE = { periodSeconds: 0.033, dutyCycle: 0.62, pitchFall: 0.07, harmonicRatio: 0.03 };
 /** A cricket sings for about this many chirps, rests, and another takes its rank. */
 const BOUT = { meanChirpCount: 150, meanRestSeconds: 2 };
 /** Hundreds of crickets across the field. */
-const CHORUS = { level: 0.006, frequencyHz: 4300, q: 14 };
-const NIGHT_AIR = { level: 0.004, frequencyHz: 170, q: 0.5 };
+const CHORUS = { level: 0.004, frequencyHz: 4300, q: 20 };
+const MEADOW = { sizeSeconds: 0.062, decaySeconds: 0.45, wetGain: 0.1 };
+const NIGHT_AIR = { level: 0.005, frequencyHz: 110, q: 0.7 };
 
 function drawCricket(random: Random, rank: number): Cricket {
   const side = rank % 2 === 0 ? -1 : 1;
   return {
-    carrierHz: random.drawUniform(3900, 4800),
+    carrierHz: CARRIER.frequencyHz * random.drawUniform(0.9, 1.1),
     pulseCount: random.drawInteger(3, 5),
-    pulsePeriodSeconds: random.drawUniform(0.029, 0.037),
-    chirpPeriodSeconds: random.drawUniform(0.4, 0.56),
+    pulsePeriodSeconds: PULSE.periodSeconds * random.drawUniform(0.88, 1.12),
+    chirpPeriodSeconds: CARRIER.chirpPeriodSeconds * random.drawUniform(0.83, 1.17),
     pan: side * random.drawUniform(0.25, 0.85),
   };
 }
@@ -46,7 +50,7 @@ export function createCrickets({ output, random }: ModelContext): RenderQuantum 
   const { quantumSeconds } = output;
   const chorus = createNoiseBand(output, random.drawSeed());
   const nightAir = createNoiseBand(output, random.drawSeed());
-  const reverb = createReverb(output, { decaySeconds: 0.45, wetGain: 0.1 });
+  const reverb = createReverb(output, MEADOW);
   const scheduler = createScheduler(quantumSeconds);
   const temperature = createDrift(random, 90, quantumSeconds);
   const chorusSwell = createDrift(random, 0.3, quantumSeconds);
@@ -78,8 +82,9 @@ export function createCrickets({ output, random }: ModelContext): RenderQuantum 
 
   function scheduleChirp(cricket: Cricket, rank: number, onsetSeconds: number): void {
     scheduler.schedule(onsetSeconds, (delaySeconds) => {
+      const amplitude = SINGERS.nearestAmplitude / (rank + 1) ** SINGERS.falloffExponent;
       const presence = Math.min(1, singerCount - rank);
-      if (presence > 0) schedulePulses(cricket, presence * AMPLITUDES[rank], delaySeconds);
+      if (presence > 0) schedulePulses(cricket, presence * amplitude, delaySeconds);
       const nextSeconds =
         delaySeconds + (cricket.chirpPeriodSeconds / tempo) * random.drawUniform(0.94, 1.06);
       if (random.drawFraction() < 1 / BOUT.meanChirpCount) {
@@ -91,13 +96,13 @@ export function createCrickets({ output, random }: ModelContext): RenderQuantum 
     });
   }
 
-  AMPLITUDES.forEach((_, rank) =>
-    scheduleChirp(drawCricket(random, rank), rank, rank === 0 ? 0 : random.drawUniform(0.1, 0.5)),
-  );
+  for (let rank = 0; rank < MOST_SINGERS; rank++) {
+    scheduleChirp(drawCricket(random, rank), rank, rank === 0 ? 0 : random.drawUniform(0.1, 0.5));
+  }
 
   return (intensity) => {
     const warmth = intensity + 0.1 * temperature.advance();
-    singerCount = interpolateGeometrically(FEWEST_SINGERS, AMPLITUDES.length, intensity);
+    singerCount = interpolateGeometrically(FEWEST_SINGERS, MOST_SINGERS, intensity);
     tempo = interpolateGeometrically(0.8, 1.25, warmth);
     pitch = interpolate(0.94, 1.06, warmth);
 

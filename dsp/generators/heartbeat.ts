@@ -1,20 +1,25 @@
 import { interpolate, interpolateGeometrically } from '@/domain/math';
+import { createBusFilter } from '@/dsp/primitives/busFilter';
 import { addChirp } from '@/dsp/primitives/chirp';
 import { createDrift } from '@/dsp/primitives/drift';
 import { createNoiseBand } from '@/dsp/primitives/noiseBand';
+import { addNoiseBurst } from '@/dsp/primitives/noiseBurst';
 import { createScheduler } from '@/dsp/primitives/scheduler';
 import type { ModelContext, RenderQuantum } from '@/dsp/soundModel';
 
 const RESTING_BEATS_PER_MINUTE = 54;
 const QUICK_BEATS_PER_MINUTE = 96;
 /** The mitral and tricuspid valves close. */
-const FIRST_SOUND = { amplitude: 0.2, startHz: 150, endHz: 42, durationSeconds: 0.14 };
+const FIRST_SOUND = { amplitude: 0.26, startHz: 115, endHz: 42, durationSeconds: 0.14 };
 /** The aortic and pulmonary valves close. */
-const SECOND_SOUND = { amplitude: 0.12, startHz: 180, endHz: 55, durationSeconds: 0.09 };
+const SECOND_SOUND = { amplitude: 0.14, startHz: 135, endHz: 55, durationSeconds: 0.09 };
 /** The valve's own short vibration, which a small speaker can reproduce. */
-const VALVE = { amplitudeRatio: 0.5, frequencyRatio: 2.3, durationRatio: 0.4 };
+const VALVE = { amplitudeRatio: 0.3, frequencyHz: 300, q: 2, decaySeconds: 0.018 };
 /** The valves of the heart's right side close this much later. */
-const SPLIT_SECONDS = 0.006;
+const SPLIT_SECONDS = 0.003;
+const VALVE_PAN = 0.95;
+/** The chest wall passes only low frequencies. */
+const CHEST_CUTOFF_HZ = 480;
 /** Blood that flows after each contraction. */
 const FLOW = { level: 0.006, pulseLevel: 0.006, frequencyHz: 170, decaySeconds: 0.25 };
 /** The heart speeds up with each breath in. */
@@ -30,6 +35,7 @@ function getThumpLevel(fraction: number): number {
 export function createHeartbeat({ output, random, reportEvent }: ModelContext): RenderQuantum {
   const { quantumSeconds } = output;
   const flow = createNoiseBand(output, random.drawSeed());
+  const chest = createBusFilter(output);
   const scheduler = createScheduler(quantumSeconds);
   const arousal = createDrift(random, 40, quantumSeconds);
   const pulseDecay = Math.exp(-quantumSeconds / FLOW.decaySeconds);
@@ -39,32 +45,37 @@ export function createHeartbeat({ output, random, reportEvent }: ModelContext): 
   let pulse = 0;
   let isFirstQuantum = true;
 
-  function addThump(sound: typeof FIRST_SOUND, delaySeconds: number, pan: number): void {
-    const pitch = brightness * random.drawUniform(0.94, 1.06);
+  function addValveClosure(
+    sound: typeof FIRST_SOUND,
+    strength: number,
+    delaySeconds: number,
+    pan: number,
+  ): void {
+    const amplitude = sound.amplitude * strength;
+    const pitch = brightness * random.drawUniform(0.95, 1.05);
     addChirp(output, {
       delaySeconds,
       pan,
-      amplitude: sound.amplitude * random.drawUniform(0.9, 1),
+      amplitude,
       durationSeconds: sound.durationSeconds,
       getFrequencyHz: (fraction) =>
         pitch * interpolateGeometrically(sound.startHz, sound.endHz, fraction),
       getLevel: getThumpLevel,
       harmonicRatio: 0,
     });
+    addNoiseBurst(output, random, {
+      delaySeconds: delaySeconds + sound.durationSeconds / 8,
+      pan,
+      amplitude: amplitude * VALVE.amplitudeRatio,
+      frequencyHz: VALVE.frequencyHz * pitch,
+      q: VALVE.q,
+      decaySeconds: VALVE.decaySeconds,
+    });
   }
 
   function addHeartSound(sound: typeof FIRST_SOUND, strength: number, delaySeconds: number): void {
-    const body = { ...sound, amplitude: sound.amplitude * strength };
-    const valve = {
-      amplitude: body.amplitude * VALVE.amplitudeRatio,
-      startHz: body.startHz * VALVE.frequencyRatio,
-      endHz: body.startHz,
-      durationSeconds: body.durationSeconds * VALVE.durationRatio,
-    };
-    for (const part of [body, valve]) {
-      addThump(part, delaySeconds, -0.9);
-      addThump(part, delaySeconds + SPLIT_SECONDS * random.drawUniform(0.15, 0.4), 0.9);
-    }
+    addValveClosure(sound, strength, delaySeconds, -VALVE_PAN);
+    addValveClosure(sound, strength, delaySeconds + SPLIT_SECONDS, VALVE_PAN);
     pulse = 1;
   }
 
@@ -109,5 +120,6 @@ export function createHeartbeat({ output, random, reportEvent }: ModelContext): 
       frequencyHz: FLOW.frequencyHz * brightness,
       level: FLOW.level + FLOW.pulseLevel * pulse,
     });
+    chest.render({ type: 'lowPass', frequencyHz: CHEST_CUTOFF_HZ * brightness });
   };
 }

@@ -1,16 +1,15 @@
 import { convertDecibelsToGain, interpolate, interpolateGeometrically } from '@/domain/math';
-import { addBubble } from '@/dsp/primitives/bubble';
 import { createDrift } from '@/dsp/primitives/drift';
+import { createBubbleSource, createGrainField } from '@/dsp/primitives/grainFields';
 import { createNoiseBand } from '@/dsp/primitives/noiseBand';
-import { createPoissonProcess } from '@/dsp/primitives/poissonProcess';
 import { createSwellSequence, mixSwells } from '@/dsp/primitives/swells';
 import type { ModelContext, RenderQuantum } from '@/dsp/soundModel';
 
 /** The cloud of air that a wave drives under water, which oscillates as a whole. */
 const SURGE = {
-  level: 0.085,
+  level: 0.13,
   floor: 0.3,
-  frequencyHz: 360,
+  frequencyHz: 520,
   q: 0.8,
   peakDelaySeconds: 0,
   riseExponent: 3,
@@ -18,17 +17,17 @@ const SURGE = {
 };
 /** The breaking crest. */
 const CREST = {
-  level: 0.075,
+  level: 0.08,
   floor: 0.2,
   frequencyHz: 1000,
-  q: 0.6,
+  q: 0.9,
   peakDelaySeconds: 0.3,
   riseExponent: 6,
   fallExponent: 2.5,
 };
 /** Foam that runs up the sand and drains away. */
 const FOAM = {
-  level: 0.022,
+  level: 0.016,
   floor: 0.18,
   frequencyHz: 3200,
   q: 0.5,
@@ -36,7 +35,15 @@ const FOAM = {
   riseExponent: 8,
   fallExponent: 1.4,
 };
-const FOAM_BUBBLE = { ratePerSecond: 120, amplitude: 0.05, lowHz: 900, highHz: 6000 };
+const FOAM_BUBBLES = {
+  ratePerSecond: 90,
+  amplitude: 0.07,
+  distanceRatio: 5,
+  lowHz: 1200,
+  highHz: 6000,
+};
+/** Water tumbles unevenly, and splashes in bursts. */
+const TURBULENCE = { tumbleSeconds: 0.45, tumbleDb: 2, splashSeconds: 0.12, splashDb: 1.6 };
 
 /** Calm to rough. */
 export function createOcean(context: ModelContext): RenderQuantum {
@@ -45,10 +52,10 @@ export function createOcean(context: ModelContext): RenderQuantum {
   const surgeBand = createNoiseBand(output, random.drawSeed());
   const crestBand = createNoiseBand(output, random.drawSeed());
   const foamBand = createNoiseBand(output, random.drawSeed());
-  const bubbles = createPoissonProcess(random, quantumSeconds);
+  const bubbles = createGrainField(output, random, FOAM_BUBBLES, createBubbleSource);
   const tide = createDrift(random, 90, quantumSeconds);
-  const tumble = createDrift(random, 0.45, quantumSeconds);
-  const splash = createDrift(random, 0.12, quantumSeconds);
+  const tumble = createDrift(random, TURBULENCE.tumbleSeconds, quantumSeconds);
+  const splash = createDrift(random, TURBULENCE.splashSeconds, quantumSeconds);
   const waves = createSwellSequence(context, {
     kind: 'wave',
     leadSeconds: 1,
@@ -68,25 +75,19 @@ export function createOcean(context: ModelContext): RenderQuantum {
     },
   });
 
-  function addFoamBubble(delaySeconds: number): void {
-    addBubble(output, random, {
-      delaySeconds,
-      amplitude: FOAM_BUBBLE.amplitude * random.drawFraction() ** 2,
-      frequencyHz: random.drawLogUniform(FOAM_BUBBLE.lowHz, FOAM_BUBBLE.highHz),
-    });
-  }
-
   return (intensity) => {
     const swells = waves.advance(intensity);
     const surge = mixSwells(swells, SURGE, SURGE.floor);
     const crest = mixSwells(swells, CREST, CREST.floor);
     const foam = mixSwells(swells, FOAM, FOAM.floor);
-    const gain = 1.4 * convertDecibelsToGain(0.5 * tide.advance() + 1.2 * tumble.advance());
-    const splashGain = convertDecibelsToGain(1.2 * splash.advance());
+    const gain = convertDecibelsToGain(
+      0.5 * tide.advance() + TURBULENCE.tumbleDb * tumble.advance(),
+    );
+    const splashGain = convertDecibelsToGain(TURBULENCE.splashDb * splash.advance());
     const brightness = interpolateGeometrically(0.75, 1.33, intensity);
 
     surgeBand.render({
-      type: 'bandPass',
+      type: 'lowPass',
       frequencyHz: SURGE.frequencyHz * interpolate(0.8, 1.25, crest.level),
       q: SURGE.q,
       level: SURGE.level * surge.level * gain,
@@ -106,6 +107,6 @@ export function createOcean(context: ModelContext): RenderQuantum {
       level: FOAM.level * foam.level * gain * splashGain * brightness,
       pan: foam.pan,
     });
-    bubbles.advance(FOAM_BUBBLE.ratePerSecond * foam.level, addFoamBubble);
+    bubbles.render(foam.level, brightness);
   };
 }

@@ -1,5 +1,7 @@
 import { convertDecibelsToGain, interpolate, interpolateGeometrically } from '@/domain/math';
+import { createBusFilter } from '@/dsp/primitives/busFilter';
 import { createDrift } from '@/dsp/primitives/drift';
+import { createGrainField, createImpactSource } from '@/dsp/primitives/grainFields';
 import { createNoiseBand } from '@/dsp/primitives/noiseBand';
 import { createPoissonProcess } from '@/dsp/primitives/poissonProcess';
 import { createSwellSequence, mixSwells } from '@/dsp/primitives/swells';
@@ -7,28 +9,30 @@ import type { ModelContext, RenderQuantum } from '@/dsp/soundModel';
 
 /** The far end of the lightning channel, and echoes from the land. It never quite stops. */
 const RUMBLE = {
-  level: 0.1,
+  level: 0.085,
   floor: 0.11,
-  frequencyHz: 105,
-  q: 0.8,
+  frequencyHz: 120,
+  q: 1.1,
   peakDelaySeconds: 0.4,
   riseExponent: 2,
   fallExponent: 1.6,
 };
-/** The near end of the channel. Later sound has crossed more air, so it is darker. */
+/** The near end of the channel. */
 const ROLL = {
-  level: 0.085,
-  floor: 0.03,
-  frequencyHz: 420,
-  q: 0.6,
+  level: 0.07,
+  floor: 0.04,
+  frequencyHz: 230,
+  q: 0.8,
   peakDelaySeconds: 0,
   riseExponent: 2,
-  fallExponent: 2.4,
+  fallExponent: 2.2,
 };
+/** Shock waves from single segments of the channel, which make the roll rough. */
+const SHOCKS = { ratePerSecond: 70, amplitude: 0.4, distanceRatio: 4, lowHz: 120, highHz: 700 };
 /** Each bend of the channel that faces the listener sends one peal. */
-const PEAL = { ratePerSecond: 2.2, attackSeconds: 0.05, decaySeconds: 0.4, floor: 0.4 };
-/** Time from the flash to the thunder. */
-const LEAD_SECONDS = 1.2;
+const PEAL = { ratePerSecond: 2.2, attackSeconds: 0.025, decaySeconds: 0.35, floor: 0.3 };
+/** Air absorbs treble. Later sound has travelled farther, so a roll darkens as it decays. */
+const AIR = { darkestHz: 450, brightestHz: 1300 };
 
 /** Distant to near. */
 export function createThunder(context: ModelContext): RenderQuantum {
@@ -36,19 +40,21 @@ export function createThunder(context: ModelContext): RenderQuantum {
   const { quantumSeconds } = output;
   const rumbleBand = createNoiseBand(output, random.drawSeed());
   const rollBand = createNoiseBand(output, random.drawSeed());
+  const shocks = createGrainField(output, random, SHOCKS, createImpactSource);
+  const air = createBusFilter(output);
   const peals = createPoissonProcess(random, quantumSeconds);
   const storm = createDrift(random, 100, quantumSeconds);
   const echo = createDrift(random, 0.7, quantumSeconds);
   const roughness = createDrift(random, 0.04, quantumSeconds);
   const strikes = createSwellSequence(context, {
     kind: 'thunder',
-    leadSeconds: LEAD_SECONDS,
+    leadSeconds: 1.2,
     firstLeadSeconds: 0.85,
     getMinimumGapSeconds: (intensity) => interpolate(18, 10, intensity),
     getMeanWaitSeconds: (intensity) => interpolateGeometrically(14, 4, intensity),
     drawShape(intensity) {
       return {
-        attackSeconds: random.drawUniform(1, 1.3) * interpolate(1.3, 0.8, intensity),
+        attackSeconds: random.drawUniform(1, 1.3) * interpolate(1.4, 1, intensity),
         durationSeconds: random.drawUniform(10, 16),
         strength: random.drawUniform(0.75, 1) * interpolateGeometrically(0.6, 1, intensity),
         startPan: random.drawUniform(-0.7, 0.7),
@@ -73,32 +79,30 @@ export function createThunder(context: ModelContext): RenderQuantum {
     peals.advance(PEAL.ratePerSecond, startPeal);
     pealLevel += pealSmoothing * (pealTarget - pealLevel);
     const unevenness = PEAL.floor + pealLevel;
-    const gain = convertDecibelsToGain(storm.advance());
-    const brightness = interpolateGeometrically(0.7, 1.43, intensity);
+    const stormGain = convertDecibelsToGain(0.7 * storm.advance());
+    const rumbleGain =
+      stormGain * Math.sqrt(unevenness) * convertDecibelsToGain(3 * echo.advance());
+    const rollGain = stormGain * roll.level * unevenness;
+    const brightness = interpolateGeometrically(0.75, 1.33, intensity);
 
     rumbleBand.render({
-      type: 'bandPass',
+      type: 'lowPass',
       frequencyHz: RUMBLE.frequencyHz * interpolate(0.8, 1.2, rumble.level),
-      q: RUMBLE.q * 1.5,
-      level:
-        RUMBLE.level *
-        rumble.level *
-        gain *
-        Math.sqrt(unevenness) *
-        convertDecibelsToGain(3 * echo.advance()),
+      q: RUMBLE.q,
+      level: RUMBLE.level * rumble.level * rumbleGain,
       pan: 0.5 * rumble.pan,
     });
     rollBand.render({
-      type: 'lowPass',
-      frequencyHz: ROLL.frequencyHz * brightness * interpolate(0.55, 1.4, roll.level * unevenness),
+      type: 'bandPass',
+      frequencyHz: ROLL.frequencyHz * brightness,
       q: ROLL.q,
-      level:
-        ROLL.level *
-        roll.level *
-        gain *
-        unevenness *
-        convertDecibelsToGain(3.5 * roughness.advance()),
+      level: ROLL.level * rollGain * convertDecibelsToGain(3.5 * roughness.advance()),
       pan: roll.pan,
+    });
+    shocks.render(roll.level, brightness, rollGain);
+    air.render({
+      type: 'lowPass',
+      frequencyHz: brightness * interpolate(AIR.darkestHz, AIR.brightestHz, roll.level),
     });
   };
 }

@@ -3,6 +3,7 @@ import { createDrift } from '@/dsp/primitives/drift';
 import { createNoiseBand } from '@/dsp/primitives/noiseBand';
 import { addNoiseBurst } from '@/dsp/primitives/noiseBurst';
 import { createPoissonProcess } from '@/dsp/primitives/poissonProcess';
+import { createReverb } from '@/dsp/primitives/reverb';
 import { createScheduler } from '@/dsp/primitives/scheduler';
 import { createSwellSequence, mixSwells } from '@/dsp/primitives/swells';
 import type { ModelContext, RenderQuantum } from '@/dsp/soundModel';
@@ -13,12 +14,16 @@ const CAR_LENGTH_METRES = 22;
 /** Where the axles lie around a coupling: the rear bogie of one car and the front of the next. */
 const AXLE_POSITIONS_METRES = [0, 2.5, 7.5, 10];
 /** The ground and the car bodies. */
-const RUMBLE = { level: 0.075, frequencyHz: 190, q: 0.8 };
+const RUMBLE = { level: 0.06, frequencyHz: 300, q: 1.1 };
 /** Wheels that roll on rough rail. */
-const ROLLING = { level: 0.04, frequencyHz: 850, q: 0.8 };
+const ROLLING = { level: 0.018, frequencyHz: 850, q: 1.2 };
 /** A wheel that drops into a rail joint shakes the sleeper, and rings the rail. */
-const THUD = { amplitude: 0.17, frequencyHz: 230, q: 2.2, decaySeconds: 0.04 };
+const THUD = { amplitude: 0.2, frequencyHz: 230, q: 2.2, decaySeconds: 0.04 };
 const CLACK = { amplitude: 0.075, frequencyHz: 900, q: 1.2, decaySeconds: 0.03 };
+/** The modes of wheels and rails give all of it a metallic ring. */
+const STEEL = { sizeSeconds: 0.02, decaySeconds: 0.35, wetGain: 0.25 };
+/** Each bogie is loudest as it passes. */
+const BOGIE = { decaySeconds: 0.25, rumbleDepth: 0.5, rollingDepth: 1.3, swayDb: 1.5 };
 const PASS = { floor: 0.4, peakDelaySeconds: 0, riseExponent: 1.5, fallExponent: 1 };
 const HORN_RATE_PER_SECOND = 1 / 110;
 
@@ -28,6 +33,7 @@ export function createTrain(context: ModelContext): RenderQuantum {
   const { quantumSeconds } = output;
   const rumble = createNoiseBand(output, random.drawSeed());
   const rolling = createNoiseBand(output, random.drawSeed());
+  const steel = createReverb(output, STEEL);
   const horn = createTrainHorn(context);
   const hornBlasts = createPoissonProcess(random, quantumSeconds);
   const scheduler = createScheduler(quantumSeconds);
@@ -89,24 +95,25 @@ export function createTrain(context: ModelContext): RenderQuantum {
     // Air absorbs the treble of a far train.
     brightness =
       interpolateGeometrically(0.85, 1.18, intensity) * interpolate(0.75, 1.1, pass.level);
-    shake *= Math.exp(-quantumSeconds / 0.25);
-    const gain = 1.3 * pass.level * convertDecibelsToGain(1.5 * sway.advance());
+    shake *= Math.exp(-quantumSeconds / BOGIE.decaySeconds);
+    const gain = pass.level * convertDecibelsToGain(BOGIE.swayDb * sway.advance());
 
     scheduler.advance();
     rumble.render({
-      type: 'bandPass',
+      type: 'lowPass',
       frequencyHz: RUMBLE.frequencyHz,
       q: RUMBLE.q,
-      level: RUMBLE.level * gain * (0.8 + 0.4 * shake),
+      level: RUMBLE.level * gain * (1 + BOGIE.rumbleDepth * shake),
       pan: 0.5 * pass.pan,
     });
     rolling.render({
       type: 'bandPass',
       frequencyHz: ROLLING.frequencyHz * brightness,
       q: ROLLING.q,
-      level: ROLLING.level * gain * (0.6 + 0.8 * shake),
+      level: ROLLING.level * gain * (1 + BOGIE.rollingDepth * shake),
       pan: pass.pan,
     });
+    steel.render();
     hornBlasts.advance(HORN_RATE_PER_SECOND * pass.level, horn.startBlast);
     horn.render();
   };

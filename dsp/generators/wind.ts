@@ -6,11 +6,11 @@ import type { ModelContext, RenderQuantum } from '@/dsp/soundModel';
 
 // Levels and frequencies are those at a relative air speed of 1.
 /** Broadband turbulence. */
-const RUSH = { level: 0.078, frequencyHz: 230, q: 0.5 };
+const RUSH = { level: 0.08, frequencyHz: 380, q: 0.6 };
 /** Vortices shed by branches. Their frequency is proportional to the air speed. */
-const HOWL = { level: 0.026, frequencyHz: 480, q: 7 };
+const HOWL = { level: 0.027, frequencyHz: 480, q: 9 };
 /** Leaves, which stir only in the stronger air. */
-const LEAVES = { level: 0.007, frequencyHz: 2600, q: 0.6 };
+const LEAVES = { level: 0.005, frequencyHz: 2600, q: 0.6 };
 const GUST = { peakDelaySeconds: 0, riseExponent: 2, fallExponent: 1.6 };
 /** A gust never falls below this share of its full strength. */
 const LULL_LEVEL = 0.15;
@@ -53,7 +53,7 @@ export function createWind(context: ModelContext): RenderQuantum {
     const gain = speed * gustiness ** 0.7;
 
     rush.render({
-      type: 'bandPass',
+      type: 'lowPass',
       frequencyHz: RUSH.frequencyHz * speed,
       q: RUSH.q,
       level: RUSH.level * gain,

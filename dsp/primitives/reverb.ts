@@ -3,6 +3,8 @@ import { convertDecibelsToGain } from '@/domain/math';
 import { type Bus, shiftSamples } from './bus';
 
 export interface ReverbOptions {
+  /** The longest round trip: tens of milliseconds for a landscape, a few for a resonant body. */
+  sizeSeconds: number;
   /** Time to decay by 60 dB. */
   decaySeconds: number;
   /** Gain of the first reflections, relative to the direct sound. */
@@ -15,13 +17,15 @@ export interface Reverb {
 }
 
 /** Round trips to four reflectors, in ratios that keep their echoes from coinciding. */
-const DELAYS_SECONDS = [0.0173, 0.0291, 0.0437, 0.0619];
+const DELAY_RATIOS = [0.279, 0.47, 0.706, 1];
 
-/** A feedback delay network of four lines with a Hadamard matrix: open air among trees. */
-export function createReverb(bus: Bus, { decaySeconds, wetGain }: ReverbOptions): Reverb {
-  const delays = DELAYS_SECONDS.map((seconds) => Math.round(seconds * bus.sampleRate));
+/** A feedback delay network of four lines with a Hadamard matrix. */
+export function createReverb(bus: Bus, options: ReverbOptions): Reverb {
+  const { sizeSeconds, decaySeconds, wetGain } = options;
+  const delays = DELAY_RATIOS.map((ratio) => Math.round(ratio * sizeSeconds * bus.sampleRate));
   const lines = delays.map((delay) => new Float32Array(delay + bus.frameCount));
-  const meanDelaySeconds = DELAYS_SECONDS.reduce((sum, seconds) => sum + seconds) / lines.length;
+  const meanDelaySeconds =
+    delays.reduce((sum, delay) => sum + delay) / delays.length / bus.sampleRate;
   // Halving makes the Hadamard matrix orthogonal.
   const feedbackGain = convertDecibelsToGain((-60 * meanDelaySeconds) / decaySeconds) / 2;
 

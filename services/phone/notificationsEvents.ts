@@ -1,0 +1,52 @@
+import { createNanoEvents } from 'nanoevents';
+import { AppState } from 'react-native';
+
+import type { Listener, Subscribe } from '@/domain/events';
+import type { AlarmClockModule } from '@/modules/alarm-clock';
+import type { AlarmEvent } from '@/services/notifications';
+
+import { RING_DURATION_MS, SNOOZE_DURATION_MS } from './notificationsConfig';
+
+/** The part that AlarmKitModule and AlarmClockModule share. */
+type EventRecorder = Pick<AlarmClockModule, 'takeEvent' | 'addListener'>;
+
+/**
+ * A button pressed while the process was dead is reported at the next launch, which can be the
+ * next evening. An event older than this no longer describes an alarm in progress.
+ */
+const MAX_EVENT_AGE_MS: Record<AlarmEvent['type'], number> = {
+  delivered: 5_000,
+  opened: RING_DURATION_MS,
+  stop: RING_DURATION_MS,
+  snooze: SNOOZE_DURATION_MS,
+};
+
+/** Emits the event that `recorder` already holds, and each later one. */
+export function observeRecordedEvents(recorder: EventRecorder, emit: Listener<AlarmEvent>): void {
+  function emitRecordedEvent(): void {
+    const event = recorder.takeEvent();
+    if (!event || Date.now() - event.occurredAtMs > MAX_EVENT_AGE_MS[event.type]) return;
+    if (event.type === 'delivered' && AppState.currentState !== 'active') return;
+    emit({ type: event.type, alarmId: event.alarmId });
+  }
+
+  recorder.addListener('onEventRecorded', emitRecordedEvent);
+  emitRecordedEvent();
+}
+
+/** Calls `startObserving` for the first listener, so that the launch event is not emitted early. */
+export function createAlarmSubscribe(
+  startObserving: (emit: Listener<AlarmEvent>) => void,
+): Subscribe<AlarmEvent> {
+  const emitter = createNanoEvents<{ event: Listener<AlarmEvent> }>();
+  let isObserving = false;
+
+  return (listener) => {
+    const unsubscribe = emitter.on('event', listener);
+    if (!isObserving) {
+      isObserving = true;
+      startObserving((event) => emitter.emit('event', event));
+    }
+    return unsubscribe;
+  };
+}

@@ -9,9 +9,11 @@ export const colors = {
   surface: palette.navy800,
   surfaceRaised: palette.navy700,
   surfaceHighest: palette.navy600,
+  /** A panel that must be opaque. */
+  card: palette.navy650,
   scrim: applyOpacity(palette.black, 0.6),
   /** Backs a control or a badge that sits on a picture. */
-  glass: applyOpacity(palette.navy900, 0.72),
+  glass: applyOpacity(palette.navy700, 0.8),
 
   panel: applyOpacity(palette.white, 0.06),
   control: applyOpacity(palette.white, 0.08),

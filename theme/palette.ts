@@ -6,6 +6,7 @@ export const palette = {
   navy900: '#0b0f19',
   navy800: '#11151f',
   navy700: '#191e2a',
+  navy650: '#1e2330',
   navy600: '#242936',
   indigo900: '#141d42',
   slate400: '#8a93b2',

@@ -1,4 +1,3 @@
-import { useIsFocused } from 'expo-router';
 import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { KeyboardAvoidingView, ScrollView, StyleSheet, View } from 'react-native';
@@ -36,10 +35,9 @@ export function Screen({
 }: ScreenProps): ReactElement {
   const { t } = useTranslation();
   const { isShort } = useLayout();
-  const isFocused = useIsFocused();
   const closeScreen = useCloseScreen();
   return (
-    <KeyboardAvoidingView behavior="padding" inert={!isFocused} style={styles.root}>
+    <KeyboardAvoidingView behavior="padding" style={styles.root}>
       <View style={StyleSheet.absoluteFill}>{background}</View>
       <SafeAreaView style={styles.flexible}>
         <View style={[styles.column, styles.header]}>

@@ -1,4 +1,3 @@
-import { useIsFocused } from 'expo-router';
 import { LinearGradient } from 'expo-linear-gradient';
 import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -15,6 +14,8 @@ import { useIsEntering } from './useIsEntering';
 import { useLayout } from './useLayout';
 import { useSheetMotion } from './useSheetMotion';
 
+const FULL_HEIGHT = 800;
+
 interface SheetProps {
   title: string;
   subtitle?: string;
@@ -22,6 +23,10 @@ interface SheetProps {
   hero?: ReactNode;
   /** Pinned below the scrolling content, unless the screen is too short for that. */
   footer?: ReactNode;
+  /** Pins the footer on a short screen too. */
+  isFooterPinned?: boolean;
+  /** Keeps the height of a phone's screen, so that changing content does not move the sheet. */
+  isFullHeight?: boolean;
   /** The share of the screen's height that the sheet may take, when the screen is not short. */
   maxHeightFraction?: number;
   /** Leaves the screen behind undimmed. */
@@ -38,6 +43,8 @@ export function Sheet({
   subtitle,
   hero,
   footer,
+  isFooterPinned = false,
+  isFullHeight = false,
   maxHeightFraction = 1,
   isScrimClear = false,
   children,
@@ -45,7 +52,7 @@ export function Sheet({
   const { t } = useTranslation();
   const insets = useSafeAreaInsets();
   const { height, isShort } = useLayout();
-  const isFocused = useIsFocused();
+  const hasPinnedFooter = isFooterPinned || !isShort;
   const isEntering = useIsEntering();
   const { offset, dragGesture, dismiss } = useSheetMotion();
   const sheetStyle = useAnimatedStyle(() => ({ transform: [{ translateY: offset.get() }] }));
@@ -54,7 +61,6 @@ export function Sheet({
   return (
     <KeyboardAvoidingView
       behavior="padding"
-      inert={!isFocused}
       style={[styles.root, { paddingTop: insets.top + spacing.sm }]}
     >
       {!isScrimClear && <Animated.View style={[styles.scrim, scrimStyle]} />}
@@ -64,7 +70,12 @@ export function Sheet({
         aria-modal
         aria-label={title}
         onAccessibilityEscape={dismiss}
-        style={[styles.sheet, !isShort && { maxHeight: height * maxHeightFraction }, sheetStyle]}
+        style={[
+          styles.sheet,
+          isFullHeight && { height: FULL_HEIGHT },
+          !isShort && { maxHeight: height * maxHeightFraction },
+          sheetStyle,
+        ]}
       >
         {!hero && (
           <LinearGradient
@@ -101,15 +112,15 @@ export function Sheet({
           keyboardShouldPersistTaps="handled"
           indicatorStyle="white"
           tabIndex={0}
-          style={styles.scroller}
+          contentContainerStyle={styles.scrollContent}
         >
           {hero}
           <View style={styles.content}>
             {children}
-            {isShort && footer}
+            {!hasPinnedFooter && footer}
           </View>
         </ScrollView>
-        {!isShort && footer ? <View style={styles.footer}>{footer}</View> : null}
+        {hasPinnedFooter && footer ? <View style={styles.footer}>{footer}</View> : null}
         <View style={{ height: insets.bottom }} />
       </Animated.View>
       {isEntering && <View style={StyleSheet.absoluteFill} />}
@@ -141,7 +152,7 @@ const styles = StyleSheet.create({
   },
   titleRow: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
   titles: { flex: 1 },
-  scroller: { flexGrow: 0 },
+  scrollContent: { flexGrow: 1 },
   content: {
     gap: spacing.md,
     paddingHorizontal: sizes.screenMargin,

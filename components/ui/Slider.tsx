@@ -28,6 +28,7 @@ export interface SliderProps {
   valueText: string;
   /** Called on every step of a drag. */
   onChange: (value: number) => void;
+  onRelease?: () => void;
   minimum?: number;
   maximum?: number;
   step?: number;
@@ -42,6 +43,7 @@ export function Slider({
   value,
   valueText,
   onChange,
+  onRelease,
   minimum = 0,
   maximum = 1,
   step = 0.01,
@@ -63,6 +65,12 @@ export function Slider({
     const stepCount = Math.max(1, Math.round((maximum - minimum) / ADJUST_STEP_COUNT / step));
     const sign = nativeEvent.actionName === 'increment' ? 1 : -1;
     reportValue(value + sign * stepCount * step);
+    onRelease?.();
+  }
+
+  function endDrag(): void {
+    setDragStartValue(null);
+    onRelease?.();
   }
 
   return (
@@ -97,7 +105,7 @@ export function Slider({
           maximumTrackTintColor={colors.track}
           onSlidingStart={() => setDragStartValue(value)}
           onValueChange={reportValue}
-          onSlidingComplete={() => setDragStartValue(null)}
+          onSlidingComplete={endDrag}
           style={styles.control}
         />
       </View>

@@ -1,0 +1,1 @@
+export { AddSoundSheet as default } from '@/components/mixer/AddSoundSheet';

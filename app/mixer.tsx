@@ -1,0 +1,1 @@
+export { MixerSheet as default } from '@/components/mixer/MixerSheet';

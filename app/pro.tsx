@@ -1,0 +1,1 @@
+export { ProSheet as default } from '@/components/pro/ProSheet';

@@ -1,0 +1,22 @@
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { useTabColumn } from '@/components/navigation/useTabColumn';
+import { MiniPlayer } from '@/components/player/MiniPlayer';
+import { useAppStore } from '@/hooks/useRuntime';
+
+import { MixList } from './MixList';
+import { NoMixes } from './NoMixes';
+
+export function MixesScreen(): ReactElement {
+  const { topInset } = useTabColumn();
+  const hasMixes = useAppStore('library', ({ mixes }) => mixes.length > 0);
+  return (
+    <View style={[styles.root, { paddingTop: topInset }]}>
+      {hasMixes ? <MixList /> : <NoMixes />}
+      <MiniPlayer />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({ root: { flex: 1 } });

@@ -1,0 +1,21 @@
+import { useIsFocused } from 'expo-router';
+import type { ReactElement, ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { NoticeBanner } from './NoticeBanner';
+
+/**
+ * Wraps each screen of the root stack. A covered screen takes no focus. The top screen shows the
+ * notices, since iOS presents a modal route above anything that the root layout draws.
+ */
+export function StackScene({ children }: { children: ReactNode }): ReactElement {
+  const isFocused = useIsFocused();
+  return (
+    <View inert={!isFocused} style={styles.scene}>
+      {children}
+      {isFocused && <NoticeBanner />}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({ scene: { flex: 1 } });

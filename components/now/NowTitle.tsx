@@ -1,0 +1,32 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import { Text } from '@/components/ui/Text';
+import { useActiveMixNames, useIsPlaying } from '@/hooks/useActiveMix';
+import { colors, spacing } from '@/theme';
+
+export function NowTitle(): ReactElement {
+  const { t } = useTranslation();
+  const { name, soundNames } = useActiveMixNames();
+  const isPlaying = useIsPlaying();
+  const status = isPlaying ? t('player.playing') : t('now.lastMix');
+  return (
+    <View style={styles.title}>
+      <Text
+        preset="overline"
+        color={colors.textOnSky}
+        isCentered
+        numberOfLines={2}
+        maxFontSizeMultiplier={1.5}
+      >
+        {soundNames === name ? status : soundNames}
+      </Text>
+      <Text role="heading" preset="display" isCentered numberOfLines={3}>
+        {name}
+      </Text>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({ title: { gap: spacing.xxs } });

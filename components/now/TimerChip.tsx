@@ -1,0 +1,57 @@
+import { router } from 'expo-router';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+
+import { Icon } from '@/components/ui/Icon';
+import { Text } from '@/components/ui/Text';
+import { Touchable } from '@/components/ui/Touchable';
+import { formatCountdown, MINUTE_MS } from '@/domain/time';
+import { useTimerEndMs } from '@/hooks/useCountdowns';
+import { useRemainingMs } from '@/hooks/useRemainingMs';
+import { useAppStore } from '@/hooks/useRuntime';
+import { colors } from '@/theme';
+
+import { PILL_STYLE } from './pillStyle';
+
+export function TimerChip(): ReactElement {
+  const { t } = useTranslation();
+  const endMs = useTimerEndMs();
+  const isAtFloor = useAppStore('timer', ({ status }) => status === 'floor');
+  if (endMs !== null) return <CountdownChip endMs={endMs} />;
+  const status = isAtFloor ? t('player.quietFloor') : t('common.off');
+  return <TimerButton text={status} spokenStatus={status} isActive={isAtFloor} />;
+}
+
+/** Its label counts minutes, so a screen reader does not announce every second. */
+function CountdownChip({ endMs }: { endMs: number }): ReactElement {
+  const { t } = useTranslation();
+  const remainingMs = useRemainingMs(endMs);
+  const spokenStatus = t('now.minutesLeft', { count: Math.ceil(remainingMs / MINUTE_MS) });
+  return <TimerButton text={formatCountdown(remainingMs)} spokenStatus={spokenStatus} isActive />;
+}
+
+interface TimerButtonProps {
+  text: string;
+  spokenStatus: string;
+  isActive: boolean;
+}
+
+function TimerButton({ text, spokenStatus, isActive }: TimerButtonProps): ReactElement {
+  const { t } = useTranslation();
+  const color = isActive ? colors.warm : colors.text;
+  return (
+    <Touchable
+      aria-label={t('now.timerLabel', { status: spokenStatus })}
+      onPress={() => router.navigate('/timer')}
+      style={[PILL_STYLE, styles.chip]}
+    >
+      <Icon name="timer-outline" size={19} color={color} />
+      <Text preset="label" color={color} isTabular maxFontSizeMultiplier={1.4} style={styles.text}>
+        {text}
+      </Text>
+    </Touchable>
+  );
+}
+
+const styles = StyleSheet.create({ chip: { minWidth: 100 }, text: { flexShrink: 1 } });

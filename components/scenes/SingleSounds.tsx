@@ -1,0 +1,40 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import { SectionLabel } from '@/components/ui/SectionLabel';
+import { SOUNDS } from '@/data/catalog';
+import { type Category, createLayer } from '@/domain/sound';
+import { useActiveSoundIds } from '@/hooks/useActiveMix';
+import { useIsUnlocked } from '@/hooks/useEntitlement';
+import { usePlayActions } from '@/hooks/usePlayActions';
+import { spacing } from '@/theme';
+
+import { SoundPill } from './SoundPill';
+
+export function SingleSounds({ category }: { category: Category }): ReactElement {
+  const { t } = useTranslation();
+  const { playSelection } = usePlayActions();
+  const activeIds = useActiveSoundIds();
+  const isUnlocked = useIsUnlocked();
+  return (
+    <>
+      <SectionLabel label={t('scenes.singleSounds')} />
+      <View style={styles.pills}>
+        {SOUNDS.filter((sound) => sound.category === category).map(({ id, isPro }) => (
+          <SoundPill
+            key={id}
+            soundId={id}
+            isCurrent={activeIds.length === 1 && activeIds[0] === id}
+            isLocked={isPro && !isUnlocked}
+            onPress={() => playSelection({ layers: [createLayer(id)], sourceId: null })}
+          />
+        ))}
+      </View>
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  pills: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm },
+});

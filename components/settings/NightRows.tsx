@@ -1,0 +1,40 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { RowGroup } from '@/components/ui/Panel';
+import { LinkRow } from '@/components/ui/Row';
+import { VOLUME_CAP_RANGE } from '@/domain/nursery';
+import { useIsUnlocked } from '@/hooks/useEntitlement';
+import { useFormatters } from '@/hooks/useFormatters';
+import { useNextWakeMs } from '@/hooks/useNextWakeMs';
+import { openProFeature } from '@/hooks/useProNavigation';
+import { useAppStore } from '@/hooks/useRuntime';
+
+/** Without Pro, a Dawn that is still scheduled and a cap that is still enforced stay reachable. */
+export function NightRows(): ReactElement {
+  const { t } = useTranslation();
+  const { formatPercent, formatTime } = useFormatters();
+  const isUnlocked = useIsUnlocked();
+  const wakeMs = useNextWakeMs();
+  const volumeCap = useAppStore('nursery', (nursery) => nursery.volumeCap);
+  const hasCap = volumeCap < VOLUME_CAP_RANGE.maximum;
+  const dawnOffText = isUnlocked ? t('common.off') : undefined;
+  return (
+    <RowGroup>
+      <LinkRow
+        icon="sunny-outline"
+        label={t('settings.dawn')}
+        value={wakeMs === null ? dawnOffText : formatTime(wakeMs)}
+        hasProBadge={!isUnlocked}
+        onPress={() => openProFeature('/dawn', isUnlocked || wakeMs !== null)}
+      />
+      <LinkRow
+        icon="happy-outline"
+        label={t('settings.nursery')}
+        value={hasCap ? t('settings.cap', { percent: formatPercent(volumeCap) }) : undefined}
+        hasProBadge={!isUnlocked}
+        onPress={() => openProFeature('/nursery', isUnlocked || hasCap)}
+      />
+    </RowGroup>
+  );
+}

@@ -1,5 +1,8 @@
 const expoPreset = require('jest-expo/jest-preset');
 
+// A zone with daylight saving, so that date tests give the same result on every machine.
+process.env.TZ = 'America/New_York';
+
 const ESM_PACKAGES = ['nanoid', 'nanoevents', 'culori'];
 const [dependencyPattern, ...otherPatterns] = expoPreset.transformIgnorePatterns;
 

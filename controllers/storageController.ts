@@ -49,6 +49,6 @@ export async function createStorageController(
   ]);
   if (stores.nursery.getState().needsReview) notices.showNotice('nurseryUnreadable');
 
-  lifecycle.subscribe(() => persistedStores.forEach((store) => store.writeNow()));
+  lifecycle.subscribe(() => persistedStores.forEach((store) => store.flush()));
   return { advanceTime: () => persistedStores.forEach((store) => store.writeIfDue()) };
 }

@@ -36,7 +36,7 @@ export function armAlarm(alarm: DawnAlarm, nowMs: number): DawnAlarm {
 }
 
 /** True when the clock was set back past the day that last rang, which would skip mornings. */
-export function isArmedTooLate({ pendingDate }: DawnAlarm, nowMs: number): boolean {
+function isArmedTooLate({ pendingDate }: DawnAlarm, nowMs: number): boolean {
   return pendingDate !== null && differenceInCalendarDays(parseISO(pendingDate), nowMs) > 1;
 }
 
@@ -54,14 +54,39 @@ export function listWakeTimesMs(alarm: DawnAlarm, count: number): number[] {
   return wakeTimesMs;
 }
 
-/** The next wake time before `accessEndMs`, else null. */
-export function getNextWakeMs(alarm: DawnAlarm, accessEndMs: number): number | null {
+/** The next wake time, unless it is after `latestMs`. */
+export function getNextWakeMs(alarm: DawnAlarm, latestMs: number): number | null {
   const [wakeMs] = listWakeTimesMs(alarm, 1);
-  return wakeMs !== undefined && wakeMs <= accessEndMs ? wakeMs : null;
+  return wakeMs !== undefined && wakeMs <= latestMs ? wakeMs : null;
+}
+
+/**
+ * Marks the snooze and every wake time up to `nowMs` as rung. `dueMs` is the latest of them that
+ * may ring, else null. Returns the same `alarm` object while nothing is due.
+ */
+export function advanceAlarm(
+  previousAlarm: DawnAlarm,
+  accessEndMs: number,
+  nowMs: number,
+): { alarm: DawnAlarm; dueMs: number | null } {
+  let alarm = isArmedTooLate(previousAlarm, nowMs) ? armAlarm(previousAlarm, nowMs) : previousAlarm;
+  let dueMs: number | null = null;
+  if (alarm.snoozedUntil !== null && Date.parse(alarm.snoozedUntil) <= nowMs) {
+    dueMs = Date.parse(alarm.snoozedUntil);
+    alarm = { ...alarm, snoozedUntil: null };
+  }
+
+  let wakeMs = getNextWakeMs(alarm, nowMs);
+  while (wakeMs !== null) {
+    if (wakeMs <= accessEndMs) dueMs = Math.max(wakeMs, dueMs ?? wakeMs);
+    alarm = completeOccurrence(alarm, wakeMs);
+    wakeMs = getNextWakeMs(alarm, nowMs);
+  }
+  return { alarm, dueMs };
 }
 
 /** Records that the occurrence at `wakeMs` has passed. An alarm with no days switches off. */
-export function completeOccurrence(alarm: DawnAlarm, wakeMs: number): DawnAlarm {
+function completeOccurrence(alarm: DawnAlarm, wakeMs: number): DawnAlarm {
   if (alarm.days.length === 0) return { ...alarm, enabled: false, pendingDate: null };
   return { ...alarm, pendingDate: formatDate(addDays(wakeMs, 1)) };
 }

@@ -68,6 +68,8 @@ export function createAlarmScheduler(context: ControllerContext): AlarmScheduler
   }
 
   async function applyAlarms(): Promise<void> {
+    // The system may deliver the due notification late, and rescheduling now would cancel it.
+    if (wake.getState().ringingSinceMs !== null) return;
     const nowMs = services.clock.getNowMs();
     const alarms = listAlarms().filter(({ ringsAtMs }) => ringsAtMs > nowMs);
     await services.notifications.replaceAlarms(alarms, getAlarmLabels(context));
@@ -83,6 +85,7 @@ export function createAlarmScheduler(context: ControllerContext): AlarmScheduler
       alarm: { enabled, time, days, pendingDate, snoozedUntil },
       accessEndMs: String(getAccessEndMs(stores.entitlement.getState())),
       isWithdrawn: audibleWakeMs !== null && audibleWakeMs === getRisingWakeMs(),
+      isRinging: wake.getState().ringingSinceMs !== null,
       permission: wake.getState().permission,
       language: i18n.language,
     };

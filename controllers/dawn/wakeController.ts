@@ -1,12 +1,6 @@
 import type { ControllerContext, TimeDriven } from '@/controllers/context';
 import type { PlaybackController } from '@/controllers/playbackController';
-import {
-  armAlarm,
-  completeOccurrence,
-  isArmedTooLate,
-  listWakeTimesMs,
-  SNOOZE_MIN,
-} from '@/domain/dawnAlarm';
+import { advanceAlarm, SNOOZE_MIN } from '@/domain/dawnAlarm';
 import { isRiseNoticeable } from '@/domain/dawnRise';
 import { getAccessEndMs } from '@/domain/entitlement';
 import { MINUTE_MS, SECOND_MS } from '@/domain/time';
@@ -65,11 +59,11 @@ export function createWakeController(
   }
 
   function endRinging(snoozedUntil: string | null): void {
+    if (snoozedUntil !== dawn.getState().snoozedUntil) dawn.setState({ snoozedUntil });
     if (wake.getState().ringingSinceMs !== null) {
       wake.setState({ ringingSinceMs: null });
       playback.pause();
     }
-    if (snoozedUntil !== dawn.getState().snoozedUntil) dawn.setState({ snoozedUntil });
     services.notifications
       .dismissDeliveredAlarms()
       .catch((cause: unknown) => services.log.logError('dismissDeliveredAlarms failed', cause));
@@ -102,23 +96,6 @@ export function createWakeController(
     rise.endRise();
   }
 
-  /** Marks every wake time and snooze up to `nowMs` as rung, and returns the latest. */
-  function takeDueTimeMs(nowMs: number): number | null {
-    let alarm = dawn.getState();
-    let dueMs: number | null = null;
-    if (alarm.snoozedUntil !== null && Date.parse(alarm.snoozedUntil) <= nowMs) {
-      dueMs = Date.parse(alarm.snoozedUntil);
-      alarm = { ...alarm, snoozedUntil: null };
-    }
-    for (let [wakeMs] = listWakeTimesMs(alarm, 1); wakeMs <= nowMs;) {
-      if (wakeMs <= getAccessEndMs(stores.entitlement.getState())) dueMs = wakeMs;
-      alarm = completeOccurrence(alarm, wakeMs);
-      [wakeMs] = listWakeTimesMs(alarm, 1);
-    }
-    dawn.setState(isArmedTooLate(alarm, nowMs) ? armAlarm(alarm, nowMs) : alarm);
-    return dueMs;
-  }
-
   player.subscribe(({ status }, previous) => {
     const hasPaused = status === 'paused' && previous.status !== 'paused';
     if (hasPaused) wake.setState({ birdsong: 'off', test: null });
@@ -136,8 +113,10 @@ export function createWakeController(
     },
 
     advanceTime(nowMs) {
-      const dueMs = takeDueTimeMs(nowMs);
+      const accessEndMs = getAccessEndMs(stores.entitlement.getState());
+      const { alarm, dueMs } = advanceAlarm(dawn.getState(), accessEndMs, nowMs);
       if (dueMs !== null && nowMs - dueMs < RING_DURATION_MS) startRinging(dueMs, nowMs);
+      dawn.setState(alarm);
 
       const { ringingSinceMs, test } = wake.getState();
       if (ringingSinceMs !== null && Math.abs(nowMs - ringingSinceMs) >= RING_DURATION_MS) {

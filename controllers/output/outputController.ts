@@ -140,7 +140,9 @@ export function createOutputController(
     return stores.player.getState().isMixerOpen ? QUEUE_LENGTHS.mixer : QUEUE_LENGTHS.foreground;
   }
 
-  observeStores(stores, ['player', 'session', 'nursery', 'wake'], () => runGuarded(followStores));
+  observeStores(stores, ['player', 'session', 'nursery', 'wake', 'cry'], () =>
+    runGuarded(followStores),
+  );
 
   return {
     advanceTime: () => runGuarded(followStores),

@@ -21,7 +21,10 @@ export async function emulateFontScale(page: Page, fontScale: number) {
         const { fontSize, lineHeight, fontFamily } = getComputedStyle(element);
         if (/ionicons/i.test(fontFamily)) continue;
         const size = parseFloat(fontSize);
-        const factor = Math.min(scale, size >= 56 ? 1 : size >= 24 ? 1.4 : scale);
+        const factor = Math.min(
+          scale,
+          size >= 56 ? 1 : size >= 36 ? 1.2 : size >= 30 ? 1.3 : size >= 22 ? 1.5 : scale,
+        );
         element.style.fontSize = `${size * factor}px`;
         if (lineHeight !== 'normal')
           element.style.lineHeight = `${parseFloat(lineHeight) * factor}px`;

@@ -20,7 +20,8 @@ export interface PersistOptions {
 export interface PersistedStore {
   /** Writes an unsaved change once its write or retry interval has passed. */
   writeIfDue(): void;
-  writeNow(): void;
+  /** Writes an unsaved change without waiting for its interval. */
+  flush(): void;
   isFailing(): boolean;
 }
 
@@ -79,17 +80,19 @@ export async function persistStore<State>(
     hasUnsavedChange = true;
   }
 
-  function writeNow(): void {
-    if (!hasUnsavedChange || isWriting) return;
+  function writeIfDue(): void {
+    const intervalMs = isFailing ? RETRY_INTERVAL_MS : (format.writeIntervalMs ?? 0);
+    const isDue = Math.abs(clock.getNowMs() - lastWriteAtMs) >= intervalMs;
+    if (!hasUnsavedChange || isWriting || !isDue) return;
     hasUnsavedChange = false;
     isWriting = true;
     lastWriteAtMs = clock.getNowMs();
     writeState().then(handleWriteSuccess, handleWriteFailure);
   }
 
-  function writeIfDue(): void {
-    const intervalMs = isFailing ? RETRY_INTERVAL_MS : (format.writeIntervalMs ?? 0);
-    if (Math.abs(clock.getNowMs() - lastWriteAtMs) >= intervalMs) writeNow();
+  function flush(): void {
+    lastWriteAtMs = -Infinity;
+    writeIfDue();
   }
 
   await loadState().catch((cause: unknown) => {
@@ -100,6 +103,6 @@ export async function persistStore<State>(
     hasUnsavedChange = true;
     writeIfDue();
   });
-  writeNow();
-  return { writeIfDue, writeNow, isFailing: () => isFailing };
+  writeIfDue();
+  return { writeIfDue, flush, isFailing: () => isFailing };
 }

@@ -99,6 +99,12 @@ function getFireDarkening(audibleLayers: Layer[]): number {
   return MAX_FIRE_DARKENING * balance;
 }
 
+/** Euclidean distance in OKLab, where black and white are 1 apart. */
+export function measureColorDistance(firstHex: string, secondHex: string): number {
+  const [first, second] = [firstHex, secondHex].map(parseOklab);
+  return Math.hypot(first.l - second.l, first.a - second.a, first.b - second.b);
+}
+
 export function getSoundPalette(soundId: SoundId): SkyPalette {
   return SOUND_PALETTES[soundId];
 }

@@ -1,24 +1,12 @@
 import type { ReactElement } from 'react';
-import type { StyleProp, ViewStyle } from 'react-native';
 
 import type { AppIconId } from '@/domain/appIcon';
 
-import { SoundThumbnail } from './Thumbnails';
-
-const ICON_SOUNDS = {
-  crescent: 'heartbeat',
-  ocean: 'ocean',
-  harvest: 'brown',
-  aurora: 'green',
-  campfire: 'fire',
-} as const;
+import { ImageStack, type ThumbnailProps } from './Thumbnails';
 
 export function AppIconPreview({
   iconId,
   style,
-}: {
-  iconId: AppIconId;
-  style?: StyleProp<ViewStyle>;
-}): ReactElement {
-  return <SoundThumbnail soundId={ICON_SOUNDS[iconId]} style={style} />;
+}: ThumbnailProps & { iconId: AppIconId }): ReactElement {
+  return <ImageStack images={[{ name: `icon-${iconId}` }]} style={style} />;
 }

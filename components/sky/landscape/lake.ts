@@ -1,0 +1,89 @@
+import {
+  createColorStops,
+  createVerticalGradient,
+  drawGlow,
+  mixColors,
+} from '@/components/sky/geometry/paint';
+import { traceLevelLens, traceRectangle } from '@/components/sky/geometry/path';
+import type { Box, Shape } from '@/components/sky/geometry/shape';
+import { reflectShapes, traceRipples } from '@/components/sky/geometry/water';
+import { createShimmer, createSway } from '@/components/sky/motion/ambientMotions';
+import type { Environment } from '@/components/sky/picture/blend';
+import { RESOLUTION, type Sprite } from '@/components/sky/picture/sprite';
+import { createBand, HORIZON_Y, scaleCount } from '@/components/sky/picture/stage';
+import type { Random } from '@/dsp/primitives/random';
+
+import { getLitColor, getTerrainColor } from './terrainColors';
+
+export const LAKE_BOTTOM_Y = 576;
+
+function drawLake(
+  random: Random,
+  box: Box,
+  farShore: Shape[],
+  { stage, palette }: Environment,
+): Shape[] {
+  const surface = traceRectangle(box);
+  const skyStops = createColorStops(
+    palette.horizon,
+    palette.horizon,
+    mixColors(palette.horizon, palette.lowerSky, 0.25),
+    palette.lowerSky,
+  );
+  const depth = getTerrainColor(palette, 0.3);
+  return [
+    { path: surface, paint: createVerticalGradient(HORIZON_Y, LAKE_BOTTOM_Y + 10, skyStops) },
+    ...reflectShapes(farShore, HORIZON_Y),
+    {
+      path: surface,
+      paint: createVerticalGradient(HORIZON_Y, LAKE_BOTTOM_Y, [
+        [0, mixColors(palette.horizon, palette.lowerSky, 0.4), 0.3],
+        [0.45, palette.lowerSky, 0.36],
+        [1, depth, 0.62],
+      ]),
+    },
+    drawGlow([stage.valleyX, 520], [120, 48], getLitColor(palette, 0.2), 0.3),
+    { path: traceRipples(random, box, scaleCount(stage, 90)), paint: depth, opacity: 0.26 },
+    {
+      path: traceRipples(random, box, scaleCount(stage, 110)),
+      paint: palette.horizon,
+      opacity: 0.3,
+    },
+    {
+      path: traceLevelLens([stage.valleyX, HORIZON_Y + 0.5], stage.width, 1),
+      paint: getLitColor(palette, 0.5),
+      opacity: 0.6,
+    },
+  ];
+}
+
+/** The water, which mirrors the shapes that `drawFarShore` returns. */
+export function createLake(environment: Environment, drawFarShore: () => Shape[]): Sprite {
+  const box = createBand(environment.stage, HORIZON_Y, LAKE_BOTTOM_Y);
+  return {
+    name: 'lake',
+    slot: 'water',
+    box,
+    resolution: RESOLUTION.fine,
+    draw: (random) => drawLake(random, box, drawFarShore(), environment),
+  };
+}
+
+export function createRipples({ stage, palette }: Environment, index: number): Sprite {
+  const box = createBand(stage, HORIZON_Y + 2, LAKE_BOTTOM_Y - 8, 20);
+  return {
+    name: `ripples${index}`,
+    slot: 'farWater',
+    order: 0.5,
+    box,
+    resolution: RESOLUTION.fine,
+    motions: [createSway(13, { x: 11, y: 0.8 }), createShimmer(6.5, 0.15)],
+    draw: (random) => [
+      {
+        path: traceRipples(random, box, scaleCount(stage, 46)),
+        paint: getLitColor(palette, 0.45),
+        opacity: 0.24,
+      },
+    ],
+  };
+}

@@ -1,0 +1,234 @@
+import { createColorStops, createShapeGradient, drawGlow } from '@/components/sky/geometry/paint';
+import { traceLens } from '@/components/sky/geometry/path';
+import { drawPointInBox, generateItems } from '@/components/sky/geometry/sampling';
+import {
+  createBox,
+  createCenteredBox,
+  positionShapes,
+  type Box,
+  type Point,
+} from '@/components/sky/geometry/shape';
+import { createEmission, createShimmer, createSway } from '@/components/sky/motion/ambientMotions';
+import { createGustBend } from '@/components/sky/motion/soundMotions';
+import type { LayerContext } from '@/components/sky/picture/blend';
+import {
+  DENSE_GAIN,
+  RESOLUTION,
+  SOLID_GAIN,
+  type Sprite,
+  type SpriteSet,
+} from '@/components/sky/picture/sprite';
+import { interpolate } from '@/domain/math';
+
+import { drawHearth, drawSeat, drawTent, FIRE_ORANGE, FIRE_YELLOW, traceFlame } from './campShapes';
+import { createGlowSprite } from './sharedSprites';
+
+const HEARTH_Y = 583;
+const EMBER_SPEED = 25;
+
+/** Back to front: offset, width and height in flame heights, colours from tip to base, period. */
+const TONGUES = [
+  { offset: -0.17, width: 0.3, height: 0.72, colors: ['#d8341c', '#ff6a1e'], periodSeconds: 1.3 },
+  { offset: 0.18, width: 0.3, height: 0.8, colors: ['#d8341c', '#ff6a1e'], periodSeconds: 1.5 },
+  { offset: 0, width: 0.46, height: 1.12, colors: ['#f0481c', '#ff9a30'], periodSeconds: 1.7 },
+  { offset: -0.08, width: 0.27, height: 0.7, colors: ['#ff9028', '#ffcf5e'], periodSeconds: 1.1 },
+  { offset: 0.09, width: 0.25, height: 0.62, colors: ['#ff9028', '#ffcf5e'], periodSeconds: 0.9 },
+  { offset: 0, width: 0.22, height: 0.44, colors: ['#ffd870', '#fff6d6'], periodSeconds: 1.2 },
+];
+
+interface Fire {
+  base: Point;
+  height: number;
+  lean: number;
+}
+
+function createTongue({ base, height, lean }: Fire, index: number): Sprite {
+  const tongue = TONGUES[index];
+  const breadth = 30 + height * 0.6;
+  const root: Point = [base[0] + tongue.offset * breadth, base[1]];
+  const [width, reach] = [tongue.width * breadth, tongue.height * height];
+  const [tipColor, baseColor] = tongue.colors;
+  const paint = createShapeGradient([
+    [0, tipColor, 0.35],
+    [0.35, tipColor, 0.88],
+    [0.85, baseColor],
+  ]);
+  return {
+    name: `flame${index}`,
+    slot: 'camp',
+    order: 0.3 + index / 100,
+    box: createBox(
+      root[0] - width * 1.1,
+      root[1] - reach - 1,
+      root[0] + width * 1.1 + lean * reach,
+      root[1] + 3,
+    ),
+    resolution: RESOLUTION.sharp,
+    opacityGain: 2.5,
+    pivot: root,
+    motions: [
+      createSway(tongue.periodSeconds, { rotationDegrees: 6, scaleX: 0.1, scaleY: 0.2 }),
+      createGustBend(12),
+    ],
+    draw: (random) =>
+      [
+        [-0.26, 0.5, 0.68],
+        [0.28, 0.5, 0.56],
+        [0, 0.9, 1],
+      ].map(([offset, widthGain, heightGain]) => ({
+        path: traceFlame(
+          random,
+          [root[0] + offset * width, root[1]],
+          width * widthGain,
+          reach * heightGain,
+          lean + offset * 0.3,
+        ),
+        paint,
+      })),
+  };
+}
+
+/** A scrap of flame that detaches from the top and burns out. */
+function createLick({ base, height, lean }: Fire, index: number): Sprite {
+  const root: Point = [base[0] + lean * height * 0.7, base[1] - height * 0.7];
+  const reach = height * 0.36;
+  return {
+    name: `lick${index}`,
+    slot: 'camp',
+    order: 0.25,
+    box: createBox(root[0] - 9, root[1] - reach - 1, root[0] + 9 + lean * reach, root[1] + 1),
+    resolution: RESOLUTION.sharp,
+    motions: [
+      createEmission({
+        lifetimeSeconds: 0.95 + index * 0.21,
+        phase: 0.3 + index * 0.22,
+        travel: [lean * height, -height * 0.75],
+        scatter: [9, 3],
+        growth: [1.3, 0.35],
+        fade: [0.2, 0.5],
+      }),
+    ],
+    draw: (random) => [
+      {
+        path: traceFlame(random, root, reach * 0.3, reach, lean),
+        paint: createShapeGradient(createColorStops('#f0481c', FIRE_ORANGE)),
+      },
+    ],
+  };
+}
+
+function createEmbers({ base, height, lean }: Fire, index: number): Sprite {
+  const rise = 130 + height * 1.2 + index * 14;
+  const drift = rise * (lean * 1.1 + 0.09 * ((index % 3) - 0.6));
+  const center: Point = [base[0] + drift / 2, base[1] - 36 - rise / 2];
+  const box = createCenteredBox(center, 32, 52);
+  return {
+    name: `embers${index}`,
+    slot: 'camp',
+    order: 0.2,
+    box,
+    resolution: RESOLUTION.sharp,
+    motions: [
+      createEmission({
+        lifetimeSeconds: rise / EMBER_SPEED,
+        phase: (0.3 + index * 0.382) % 1,
+        travel: [drift, -rise],
+        scatter: [8, 0],
+        growth: [0.55, 1.35],
+        fade: [0.08, 0.65],
+      }),
+      createSway(3.4, { x: 7, rotationDegrees: 12 }),
+    ],
+    draw: (random) => {
+      const points = generateItems(2 + height / 11, () => drawPointInBox(random, box, 6));
+      const sparks = points.map(([x, y]) =>
+        traceLens(
+          [x, y + 1.6],
+          [x + random.drawUniform(-1, 1.4), y - random.drawUniform(0.6, 2.4)],
+          1.3,
+        ),
+      );
+      return [
+        ...points.slice(0, 4).map((point) => drawGlow(point, 6, FIRE_ORANGE, 0.55)),
+        { path: sparks.join(''), paint: index % 2 ? FIRE_YELLOW : '#ffa54e' },
+      ];
+    },
+  };
+}
+
+function createSmoke({ base, height, lean }: Fire, index: number): Sprite {
+  const center: Point = [base[0] + lean * 110, base[1] - height - 75];
+  return {
+    ...createGlowSprite(`smoke${index}`, 'camp', center, [34, 70], '#c98a78', 0.17),
+    motions: [
+      createEmission({
+        lifetimeSeconds: 11,
+        phase: 0.25 + index / 2,
+        travel: [14 + lean * 200, -160],
+        scatter: [8, 0],
+        growth: [0.5, 1.8],
+        fade: [0.25, 0.6],
+      }),
+    ],
+  };
+}
+
+function createFirelight({ base: [x, y], height }: Fire): Sprite {
+  const radius = 95 + height;
+  return {
+    name: 'firelight',
+    slot: 'camp',
+    box: createCenteredBox([x, y - 24], radius * 1.2, radius),
+    resolution: RESOLUTION.blurred * 1.5,
+    opacityGain: DENSE_GAIN,
+    motions: [createShimmer(1.9, 0.84)],
+    draw: () => [
+      drawGlow([x, y - 24], [radius * 1.2, radius], '#e8541e', 0.36),
+      drawGlow([x, y + 4], [radius * 0.95, 27], FIRE_ORANGE, 0.75),
+      drawGlow([x, y - height * 0.35], [22 + height * 0.6, 20 + height * 0.85], FIRE_ORANGE, 0.75),
+    ],
+  };
+}
+
+function createProp(name: string, position: Point, bounds: Box, draw: Sprite['draw']): Sprite {
+  return {
+    name,
+    slot: 'camp',
+    order: 0.5,
+    box: { ...bounds, x: position[0] + bounds.x, y: position[1] + bounds.y },
+    resolution: RESOLUTION.sharp,
+    opacityGain: SOLID_GAIN,
+    draw: (random) => positionShapes(draw(random), position),
+  };
+}
+
+/** Fire: a campfire beside a tent. Intensity grows it from embers to a blaze. */
+export function createCampfireLayer({ stage, palette, intensity, wind }: LayerContext): SpriteSet {
+  const x = stage.campX;
+  const fire: Fire = {
+    base: [x, HEARTH_Y],
+    height: interpolate(24, 80, intensity),
+    lean: wind * 0.42,
+  };
+  const tongues = TONGUES.map((_, index) => createTongue(fire, index));
+  const embers = generateItems(6, (_, index) => createEmbers(fire, index));
+  return {
+    essentials: [
+      createFirelight(fire),
+      tongues[2],
+      tongues[5],
+      createProp('hearth', fire.base, createBox(-42, -18, 42, 16), drawHearth),
+      createProp('tent', [x + 92, HEARTH_Y - 1], createBox(-43, -50, 104, 12), () =>
+        drawTent(palette),
+      ),
+      createProp('seat', [x - 76, HEARTH_Y], createBox(-45, -16, 33, 12), drawSeat),
+    ],
+    details: [
+      [tongues[0], tongues[1], tongues[3], tongues[4]],
+      embers.slice(0, 3),
+      generateItems(3, (_, index) => createLick(fire, index)),
+      embers.slice(3),
+      generateItems(2, (_, index) => createSmoke(fire, index)),
+    ],
+  };
+}

@@ -1,30 +1,31 @@
 import { interpolate } from '@/domain/math';
 import type { Random } from '@/dsp/primitives/random';
 
-import { createShapeGradient, drawGlow, mixColors } from './paint';
-import { formatPoint, joinPaths, traceLevelLens } from './path';
-import { createNoise, drawBellValue, generateItems } from './sampling';
+import { createFadeStops, createShapeGradient, drawGlow, mixColors } from './paint';
+import { formatPoint, traceBlob } from './path';
+import { createNoise, generateItems } from './sampling';
 import { getBoxCenter, type Box, type Point, type Shape } from './shape';
 
 export interface CloudColors {
   lit: string;
   shade: string;
+  opacity?: number;
 }
 
 /** The outline of one billow: arcs of mixed sizes along a lumpy dome that stands on `base`. */
 function traceBillow(random: Random, [x, y]: Point, radiusX: number, height: number): string {
-  const getLump = createNoise(random, 0.3);
+  const getLump = createNoise(random, 0.24);
   const getOutlinePoint = (position: number): Point => [
     x + radiusX * position,
-    y - height * (1 - position * position) ** 0.85 * (0.8 + 0.2 * getLump(position)),
+    y - height * (1 - position * position) ** 1.1 * (0.78 + 0.22 * getLump(position)),
   ];
   let previous = getOutlinePoint(-1);
   let path = `M${formatPoint(previous)}`;
   for (let position = -1; position < 1;) {
-    position = Math.min(1, position + (height * random.drawLogUniform(0.07, 0.4)) / radiusX);
+    position = Math.min(1, position + (height * random.drawLogUniform(0.045, 0.42)) / radiusX);
     const next = getOutlinePoint(position);
     const chord = Math.hypot(next[0] - previous[0], next[1] - previous[1]);
-    const radius = chord * random.drawUniform(0.58, 0.85);
+    const radius = chord * random.drawUniform(0.62, 1.15);
     path += `A${formatPoint([radius, radius])} 0 0 1 ${formatPoint(next)}`;
     previous = next;
   }
@@ -32,17 +33,21 @@ function traceBillow(random: Random, [x, y]: Point, radiusX: number, height: num
 }
 
 /** Overlapping billows that fill `box`, lit from above and dissolving below. */
-export function drawCloudBank(random: Random, box: Box, { lit, shade }: CloudColors): Shape[] {
+export function drawCloudBank(
+  random: Random,
+  box: Box,
+  { lit, shade, opacity = 1 }: CloudColors,
+): Shape[] {
   const paint = createShapeGradient([
     [0, lit],
-    [0.2, mixColors(lit, shade, 0.55), 0.97],
-    [0.5, shade, 0.85],
-    [0.78, shade, 0.35],
+    [0.24, mixColors(lit, shade, 0.55), 0.95],
+    [0.52, shade, 0.75],
+    [0.78, shade, 0.26],
     [1, shade, 0],
   ]);
-  const maxRadiusX = Math.min(box.height * 1.3, box.width * 0.36);
-  const drawRow = (top: number, height: number, opacity: number): Shape[] =>
-    generateItems(Math.max(2, box.width / (maxRadiusX * 1.15)), (fraction) => {
+  const maxRadiusX = Math.min(Math.max(box.height * 1.5, 95), box.width * 0.4);
+  const drawRow = (top: number, height: number, rowOpacity: number): Shape[] =>
+    generateItems(Math.max(2, box.width / (maxRadiusX * 0.95)), (fraction) => {
       const radiusX = maxRadiusX * random.drawUniform(0.65, 0.9);
       const x = interpolate(box.x + maxRadiusX, box.x + box.width - maxRadiusX, fraction);
       const base: Point = [
@@ -52,24 +57,36 @@ export function drawCloudBank(random: Random, box: Box, { lit, shade }: CloudCol
       return { base, path: traceBillow(random, base, radiusX, box.height * height) };
     })
       .sort((first, second) => first.base[1] - second.base[1])
-      .map(({ path }) => ({ path, paint, opacity }));
-  return [...drawRow(0.04, 0.66, 0.95), ...drawRow(0.28, 0.52, 0.7)];
+      .map(({ path }) => ({ path, paint, opacity: opacity * rowOpacity }));
+  return [...drawRow(0.04, 0.66, 0.95), ...drawRow(0.28, 0.52, 0.55)];
 }
 
 /** A thin streaked cloud that fills `box`. */
 export function drawStratus(random: Random, box: Box, color: string, opacity: number): Shape[] {
   const [x, y] = getBoxCenter(box);
-  const traceStreaks = (): string =>
-    joinPaths(3, () => {
-      const length = box.width * random.drawUniform(0.3, 0.75);
-      const rise = drawBellValue(random);
-      const shift = (rise + drawBellValue(random)) * 0.25 * (box.width - length);
-      const thickness = box.height * random.drawUniform(0.05, 0.17);
-      return traceLevelLens([x + shift, y + rise * box.height * 0.4], length, thickness);
-    });
+  const paint = createShapeGradient(createFadeStops(color, [0.45, 1, 0.7]));
+  const drawSheet = (fraction: number): Shape => {
+    const getBulge = createNoise(random, 0.11);
+    const halfLength = box.width * random.drawUniform(0.16, 0.3);
+    const centerX =
+      x + (box.width / 2 - halfLength) * (1.3 * fraction - 0.65 + random.drawUniform(-0.35, 0.35));
+    const baseY = y + box.height * (0.5 * fraction - 0.18 + random.drawUniform(-0.08, 0.08));
+    const thickness = box.height * random.drawUniform(0.1, 0.24);
+    const sampleEdge = (gain: number, offset: number): Point[] =>
+      generateItems(24, (along) => [
+        centerX + halfLength * (2 * along - 1),
+        baseY +
+          gain *
+            thickness *
+            Math.sin(Math.PI * along) ** 1.6 *
+            (0.75 + 0.25 * getBulge(along + offset)),
+      ]);
+    const path = traceBlob([...sampleEdge(-1, 0), ...sampleEdge(0.3, 3).reverse()]);
+    return { path, paint, opacity: opacity * random.drawUniform(0.4, 0.7) };
+  };
   return [
-    drawGlow([x, y], [box.width / 2, box.height / 2], color, opacity * 0.6),
-    ...generateItems(5, () => ({ path: traceStreaks(), paint: color, opacity: opacity * 0.3 })),
+    drawGlow([x, y], [box.width / 2, box.height / 2], color, opacity * 0.36),
+    ...generateItems(7, drawSheet),
   ];
 }
 

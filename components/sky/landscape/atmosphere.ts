@@ -71,15 +71,15 @@ export function createSteadyStars(environment: Environment): Sprite {
     environment,
     'stars',
     createSkyBand(environment.stage, STARS_BOTTOM_Y),
-    230,
-    1,
+    280,
+    1.15,
   );
 }
 
 export function createTwinklingStars(environment: Environment, index: number): Sprite {
   const box = createBand(environment.stage, environment.stage.skyTop, 335);
   return {
-    ...createStars(environment, `twinklingStars${index}`, box, 20, 1.55),
+    ...createStars(environment, `twinklingStars${index}`, box, 24, 1.75),
     motions: [createShimmer(4.5 + index * 3, 0.2)],
   };
 }

@@ -81,7 +81,7 @@ function drawCliff(random: Random, { stage, palette, isSea }: Environment): Shap
     CLIFF_BASE_Y,
   );
   const trees =
-    traceTreeLine(random, [left, cliffX - 62], getTopY, 22) +
+    traceTreeLine(random, [left, cliffX - 64], getTopY, 27) +
     traceConifer(random, [cliffX - 21, 395], 21) +
     traceConifer(random, [cliffX - 14, 397], 14) +
     traceConifer(random, [cliffX + 17, 479], 20) +
@@ -128,8 +128,8 @@ function drawCliff(random: Random, { stage, palette, isSea }: Environment): Shap
         createColorStops(color, mixColors(color, palette.horizon, 0.09)),
       ),
     },
-    ...generateItems(2, (fraction) => drawInnerFaces(0.06 + 0.04 * fraction)),
-    { path: edgeFaces.join(''), paint: litPaint, opacity: 0.3 },
+    ...generateItems(2, (fraction) => drawInnerFaces(0.08 + 0.07 * fraction)),
+    { path: edgeFaces.join(''), paint: litPaint, opacity: 0.4 },
     { path: traceLevelLens([cliffX - 8, CLIFF_BASE_Y], 112, 0.9), paint: lit, opacity: 0.5 },
   ];
 }
@@ -187,7 +187,7 @@ export function createHeadlands(environment: Environment): Sprite[] {
     {
       ...common,
       name: 'cliff',
-      box: createBox(stage.left - 4, 342, stage.cliffX + 52, 580),
+      box: createBox(stage.left - 4, 334, stage.cliffX + 52, 580),
       draw: (random) => drawCliff(random, environment),
     },
   ];

@@ -38,16 +38,16 @@ function drawLake(
       path: surface,
       paint: createVerticalGradient(HORIZON_Y, LAKE_BOTTOM_Y, [
         [0, mixColors(palette.horizon, palette.lowerSky, 0.4), 0.3],
-        [0.45, palette.lowerSky, 0.36],
-        [1, depth, 0.62],
+        [0.45, mixColors(palette.lowerSky, depth, 0.4), 0.44],
+        [1, depth, 0.78],
       ]),
     },
-    drawGlow([stage.valleyX, 520], [120, 48], getLitColor(palette, 0.2), 0.3),
+    drawGlow([stage.valleyX, 520], [120, 48], getLitColor(palette, 0.2), 0.22),
     { path: traceRipples(random, box, scaleCount(stage, 90)), paint: depth, opacity: 0.26 },
     {
       path: traceRipples(random, box, scaleCount(stage, 110)),
       paint: palette.horizon,
-      opacity: 0.3,
+      opacity: 0.38,
     },
     {
       path: traceLevelLens([stage.valleyX, HORIZON_Y + 0.5], stage.width, 1),

@@ -27,6 +27,15 @@ const FOOT_Y = 412;
 /** Height of the mountains on the sea's horizon, relative to those around the lake. */
 const SEA_HEIGHT_SCALE = 0.28;
 
+/** Run and drop from the summit to the foot, as fractions: steep, a shoulder, then flatter. */
+const SLOPE_PROFILE = [
+  [0, 0],
+  [0.17, 0.23],
+  [0.38, 0.41],
+  [0.6, 0.68],
+  [1, 1],
+];
+
 type Peak = readonly [offsetFromValley: number, summitY: number, halfWidth: number, seed: number];
 
 /** Back to front. Each has its own seed, so that it looks the same on every stage. */
@@ -51,11 +60,11 @@ const PEAKS: Peak[] = [
 /** A concave, jagged slope from the summit to the foot. */
 function createSlope(random: Random, summit: Point, reach: number): Point[] {
   const height = FOOT_Y - summit[1];
-  const shoulder: Point = [
-    summit[0] + reach * 0.36,
-    summit[1] + height * random.drawUniform(0.4, 0.5),
-  ];
-  return roughenPolyline(random, [summit, shoulder, [summit[0] + reach, FOOT_Y]], 0.13, 4);
+  const knots = SLOPE_PROFILE.map(([run, drop]): Point => {
+    const jitter = random.drawUniform(-0.09, 0.09) * Math.sin(Math.PI * drop);
+    return [summit[0] + reach * (run + jitter), summit[1] + height * drop];
+  });
+  return roughenPolyline(random, knots, 0.15, 3);
 }
 
 /** Slivers that run down from `ridge` toward `target`: gullies on a lit face, spurs in shadow. */
@@ -117,7 +126,7 @@ function drawPeak(
   const createFade = (color: string, opacities: number[]): Shape['paint'] =>
     createVerticalGradient(summitY, FOOT_Y - 8, createFadeStops(color, opacities));
   const bodyStops = createColorStops(shade, mixColors(shade, haze, 0.3), haze);
-  const litFade = createFade(getLitColor(palette, 0.3), [0.72, 0.42, 0.16, 0]);
+  const litFade = createFade(getLitColor(palette, 0.3), [0.62, 0.42, 0.2, 0]);
   return [
     {
       path: traceSilhouette([...shadedSlope].reverse().concat(litSlope), HORIZON_Y + 1),
@@ -130,7 +139,7 @@ function drawPeak(
     },
     {
       path: traceCreases(random, litSlope, spine, 5),
-      paint: createFade(shade, [0.8, 0.6, 0.25, 0]),
+      paint: createFade(shade, [0.75, 0.5, 0.18, 0]),
     },
     { path: traceCreases(random, shadedSlope, spine, 4), paint: litFade, opacity: 0.4 },
   ];

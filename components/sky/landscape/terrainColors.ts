@@ -2,6 +2,7 @@ import { mixColors, NIGHT_BLACK } from '@/components/sky/geometry/paint';
 import type { SkyPalette } from '@/domain/skyPalette';
 
 const SHADOW_BLUE = '#1a2450';
+const MOONLIGHT = '#cfd8f5';
 
 /** Unlit terrain, from `nearness` 0 at the mountains to 1 in the foreground. */
 export function getTerrainColor(palette: SkyPalette, nearness: number): string {
@@ -10,7 +11,7 @@ export function getTerrainColor(palette: SkyPalette, nearness: number): string {
 
 /** Mist and surfaces that face the sky's light. `brightness` runs from 0 to 1. */
 export function getLitColor(palette: SkyPalette, brightness: number): string {
-  return mixColors(palette.horizon, palette.light, brightness);
+  return mixColors(palette.horizon, mixColors(palette.light, MOONLIGHT, 0.3), brightness);
 }
 
 /** The ground behind the controls. */

@@ -3,7 +3,7 @@ import { traceBlob } from '@/components/sky/geometry/path';
 import {
   createNoise,
   generateItems,
-  sampleBezier,
+  interpolatePoints,
   samplePolyline,
 } from '@/components/sky/geometry/sampling';
 import {
@@ -16,7 +16,7 @@ import { traceGlints } from '@/components/sky/geometry/water';
 import { createShimmer, createSway } from '@/components/sky/motion/ambientMotions';
 import type { LayerContext } from '@/components/sky/picture/blend';
 import { RESOLUTION, type Sprite, type SpriteSet } from '@/components/sky/picture/sprite';
-import { createBand, REFERENCE_WIDTH } from '@/components/sky/picture/stage';
+import { REFERENCE_WIDTH, type Stage } from '@/components/sky/picture/stage';
 import { clamp, interpolate } from '@/domain/math';
 import type { Random } from '@/dsp/primitives/random';
 
@@ -26,7 +26,7 @@ const AURORA_GREEN = '#3cf0a0';
 const HEM_GREEN = '#b4ffd8';
 const RAY_PAINT = createShapeGradient([
   [0, '#8a4fe8', 0],
-  [0.24, '#7a5ce6', 0.26],
+  [0.24, '#8a5ce6', 0.36],
   [0.5, '#22b8b0', 0.4],
   [0.76, AURORA_GREEN, 0.8],
   [0.89, '#8dffc4', 1],
@@ -36,49 +36,49 @@ const RAY_TILT = 0.07;
 const SWAY_MARGIN = 30;
 
 interface Curtain {
-  /** The lower edge: Bézier control points in the sky. */
-  hem: SkyPosition[];
+  /** The ends of the lower edge, which winds `waveCount` times between them. */
+  start: SkyPosition;
+  end: SkyPosition;
+  waveCount: number;
+  phase: number;
   heightGain: number;
   opacity: number;
 }
 
 /** Most important first. */
 const CURTAINS: Curtain[] = [
+  { start: [-0.08, 288], end: [1.08, 214], waveCount: 1.7, phase: 0.3, heightGain: 1, opacity: 1 },
   {
-    hem: [
-      [-0.08, 268],
-      [0.2, 345],
-      [0.42, 170],
-      [0.5, 330],
-      [0.75, 190],
-      [1.08, 212],
-    ],
-    heightGain: 1,
-    opacity: 1,
+    start: [0.3, 304],
+    end: [1.08, 326],
+    waveCount: 1.3,
+    phase: 5.2,
+    heightGain: 0.55,
+    opacity: 0.6,
   },
   {
-    hem: [
-      [0.25, 322],
-      [0.5, 290],
-      [0.6, 385],
-      [0.85, 300],
-      [1.08, 318],
-    ],
+    start: [-0.08, 196],
+    end: [0.7, 166],
+    waveCount: 1.4,
+    phase: 1,
     heightGain: 0.6,
-    opacity: 0.7,
-  },
-  {
-    hem: [
-      [-0.08, 196],
-      [0.15, 235],
-      [0.3, 150],
-      [0.5, 200],
-      [0.72, 158],
-    ],
-    heightGain: 0.62,
-    opacity: 0.5,
+    opacity: 0.45,
   },
 ];
+
+/** The hem bunches up where it turns, so that the rays overlap there like a fold in cloth. */
+function createHem({ start, end, waveCount, phase, heightGain }: Curtain, stage: Stage): Point[] {
+  const [startPoint, endPoint] = [getSkyPoint(stage, start), getSkyPoint(stage, end)];
+  const foldWidth = (endPoint[0] - startPoint[0]) / (2 * Math.PI * waveCount);
+  return generateItems(48, (fraction) => {
+    const [x, y] = interpolatePoints(startPoint, endPoint, fraction);
+    const angle = 2 * Math.PI * waveCount * fraction + phase;
+    return [
+      x + 0.62 * foldWidth * Math.sin(angle),
+      y + 21 * heightGain * stage.skyScale * Math.sin(angle),
+    ];
+  });
+}
 
 function drawRays(
   random: Random,
@@ -121,10 +121,7 @@ function createCurtain(
   index: number,
   { stage, intensity }: LayerContext,
 ): Sprite[] {
-  const hem = sampleBezier(
-    curtain.hem.map((position) => getSkyPoint(stage, position)),
-    40,
-  );
+  const hem = createHem(curtain, stage);
   const height = interpolate(90, 170, intensity) * curtain.heightGain * Math.sqrt(stage.skyScale);
   const length = hem[hem.length - 1][0] - hem[0][0];
   const ys = hem.map(([, y]) => y);
@@ -153,7 +150,7 @@ function createCurtain(
           0.2 * opacity,
         );
       }),
-      ...drawRays(random, hem, height, rayCount, 19 * rayGain, 0.2 * opacity),
+      ...drawRays(random, hem, height, rayCount, 19 * rayGain, 0.23 * opacity),
     ],
   };
   const rays = generateItems(2, (_, rayIndex): Sprite => ({
@@ -173,17 +170,17 @@ export function createAuroraLayer(context: LayerContext): SpriteSet {
   const [main, low, high] = CURTAINS.map((curtain, index) =>
     createCurtain(curtain, index, context),
   );
-  const box = createBand(stage, 476, 570, 0);
+  const box = createCenteredBox([stage.valleyX, 520], 170, 50);
   const reflection: Sprite = {
     name: 'reflection',
     slot: 'glitter',
-    box: createCenteredBox([stage.valleyX, 520], 170, 50),
+    box,
     resolution: RESOLUTION.soft,
     motions: [createShimmer(12, 0.55), createSway(16, { x: 12 })],
     draw: (random) => [
       drawGlow([stage.valleyX, 524], [170, 46], AURORA_GREEN, 0.3),
       {
-        path: traceGlints(random, { ...box, x: stage.valleyX - 150, width: 300 }, 30),
+        path: traceGlints(random, box, 30),
         paint: HEM_GREEN,
         opacity: 0.14,
       },

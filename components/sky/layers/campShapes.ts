@@ -80,10 +80,10 @@ function drawStone(random: Random, [x, y]: Point, radius: number): Shape {
 export function drawHearth(random: Random): Shape[] {
   return [
     drawGlow([0, -1], [30, 9], FIRE_ORANGE, 1),
-    ...drawLog([-24, 1], [-3, -12], 5),
-    ...drawLog([25, 1], [4, -13], 5),
-    ...drawLog([-12, 4], [3, -8], 4.5),
-    ...drawLog([14, 4], [6, -4], 4),
+    ...drawLog([-25, 0], [-6, -8], 4.6),
+    ...drawLog([26, 0], [3, -10], 4.6),
+    ...drawLog([-15, 4], [5, -4], 4.4),
+    ...drawLog([17, 4], [8, -1], 4),
     ...drawStars(
       46,
       FIRE_YELLOW,
@@ -104,7 +104,7 @@ export function drawHearth(random: Random): Shape[] {
 /** A ridge tent with sagging canvas, lit by the fire on its left and by a lantern inside. */
 export function drawTent(palette: SkyPalette): Shape[] {
   const shadow = getTerrainColor(palette, 0.84);
-  const canvas = (light: number): string => mixColors(shadow, '#e08a4a', light);
+  const canvas = (light: number): string => mixColors(shadow, '#f0803c', light);
   const side = 'M0 -44Q24 -37 48 -39Q58 -18 76 -5Q52 -3 30 2Q11 -17 0 -44Z';
   const front = 'M0 -44Q-9 -18 -27 0Q2 3 30 2Q11 -17 0 -44Z';
   return [
@@ -114,7 +114,7 @@ export function drawTent(palette: SkyPalette): Shape[] {
       paint: createLinearGradient(
         [8, -14],
         [66, -26],
-        createColorStops(canvas(0.3), canvas(0.12), canvas(0.03)),
+        createColorStops(canvas(0.4), canvas(0.16), canvas(0.04)),
       ),
     },
     drawGlow([36, -15], [19, 17], FIRE_ORANGE, 0.22),

@@ -28,12 +28,12 @@ const EMBER_SPEED = 25;
 
 /** Back to front: offset, width and height in flame heights, colours from tip to base, period. */
 const TONGUES = [
-  { offset: -0.17, width: 0.3, height: 0.72, colors: ['#d8341c', '#ff6a1e'], periodSeconds: 1.3 },
-  { offset: 0.18, width: 0.3, height: 0.8, colors: ['#d8341c', '#ff6a1e'], periodSeconds: 1.5 },
-  { offset: 0, width: 0.46, height: 1.12, colors: ['#f0481c', '#ff9a30'], periodSeconds: 1.7 },
-  { offset: -0.08, width: 0.27, height: 0.7, colors: ['#ff9028', '#ffcf5e'], periodSeconds: 1.1 },
-  { offset: 0.09, width: 0.25, height: 0.62, colors: ['#ff9028', '#ffcf5e'], periodSeconds: 0.9 },
-  { offset: 0, width: 0.22, height: 0.44, colors: ['#ffd870', '#fff6d6'], periodSeconds: 1.2 },
+  { offset: -0.16, width: 0.34, height: 0.78, colors: ['#e8481c', '#ff8226'], periodSeconds: 1.3 },
+  { offset: 0.17, width: 0.34, height: 0.88, colors: ['#e8481c', '#ff8226'], periodSeconds: 1.5 },
+  { offset: 0, width: 0.54, height: 1.2, colors: ['#ff6a20', '#ffb040'], periodSeconds: 1.7 },
+  { offset: -0.08, width: 0.3, height: 0.86, colors: ['#ffa432', '#ffda70'], periodSeconds: 1.1 },
+  { offset: 0.09, width: 0.28, height: 0.74, colors: ['#ffa432', '#ffda70'], periodSeconds: 0.9 },
+  { offset: 0, width: 0.3, height: 0.62, colors: ['#ffe28a', '#fff8e0'], periodSeconds: 1.2 },
 ];
 
 interface Fire {
@@ -118,7 +118,7 @@ function createLick({ base, height, lean }: Fire, index: number): Sprite {
 }
 
 function createEmbers({ base, height, lean }: Fire, index: number): Sprite {
-  const rise = 130 + height * 1.2 + index * 14;
+  const rise = 150 + height * 1.3 + index * 14;
   const drift = rise * (lean * 1.1 + 0.09 * ((index % 3) - 0.6));
   const center: Point = [base[0] + drift / 2, base[1] - 36 - rise / 2];
   const box = createCenteredBox(center, 32, 52);
@@ -135,12 +135,12 @@ function createEmbers({ base, height, lean }: Fire, index: number): Sprite {
         travel: [drift, -rise],
         scatter: [8, 0],
         growth: [0.55, 1.35],
-        fade: [0.08, 0.65],
+        fade: [0.08, 0.5],
       }),
       createSway(3.4, { x: 7, rotationDegrees: 12 }),
     ],
     draw: (random) => {
-      const points = generateItems(2 + height / 11, () => drawPointInBox(random, box, 6));
+      const points = generateItems(3 + height / 9, () => drawPointInBox(random, box, 6));
       const sparks = points.map(([x, y]) =>
         traceLens(
           [x, y + 1.6],

@@ -67,9 +67,9 @@ function createSunRays({ stage }: LayerContext): Sprite {
         const angle = interpolate(-152, -28, fraction) + random.drawUniform(-5, 5);
         const ray = drawGlow(
           [center[0] + reach * 0.42, center[1]],
-          [reach * 0.58, random.drawUniform(7, 15)],
+          [reach * 0.58, random.drawUniform(10, 24)],
           SUN_GOLD,
-          0.26,
+          random.drawUniform(0.08, 0.19),
         );
         return transformShapes([ray], `rotate(${Math.round(angle)} ${formatPoint(center)})`);
       }).flat(),
@@ -149,7 +149,7 @@ export function createDawnLayer(context: LayerContext): SpriteSet {
     details: [
       [perchedBirds[1], ...flock.slice(0, 3)],
       [createStratus('leftCloud', getSkyPoint(stage, [0.2, 266]), [115, 14], cloudColor, 0.7)],
-      [createGlowSprite('reflection', 'glitter', [stage.valleyX, 512], [74, 54], SUN_GOLD, 0.42)],
+      [createGlowSprite('reflection', 'glitter', [stage.valleyX, 512], [74, 54], SUN_GOLD, 0.3)],
       ...splitIntoGroups([
         createStratus('valleyCloud', [stage.valleyX + 44, 312], [105, 11], SUN_GOLD, 0.6),
         createSunRays(context),

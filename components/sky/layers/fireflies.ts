@@ -28,7 +28,7 @@ function createSwarm({ stage, intensity }: LayerContext, index: number): Sprite 
   const nearness = 1 - ((index * 0.618) % 1) ** 1.7;
   const center: Point = [
     getStageX(stage, 0.1 + 0.8 * ((0.5 + index * 0.29) % 1)),
-    interpolate(405, 556, nearness),
+    interpolate(380, 546, nearness),
   ];
   const box = createCenteredBox(center, stage.width * 0.26, 56);
   const count = scaleCount(stage, interpolate(24, 100, intensity)) / SWARM_COUNT;
@@ -37,7 +37,7 @@ function createSwarm({ stage, intensity }: LayerContext, index: number): Sprite 
     slot: 'foreground',
     order: nearness > 0.8 ? 0.5 : 0,
     box,
-    resolution: RESOLUTION.soft,
+    resolution: RESOLUTION.fine,
     motions: [
       createSway(19, { x: 22, y: 13, rotationDegrees: 9 }),
       createShimmer(3 + (index % 5) / 2, 0.06),
@@ -47,8 +47,8 @@ function createSwarm({ stage, intensity }: LayerContext, index: number): Sprite 
         const position = drawPointInBox(random, box, 18);
         const size = interpolate(0.5, 1, nearness) * random.drawUniform(0.65, 1.2);
         return [
-          drawGlow(position, 15 * size, FIREFLY_GREEN, 0.5),
-          drawGlow(position, 4.2 * size, FIREFLY_CORE, 1),
+          drawGlow(position, 15 * size, FIREFLY_GREEN, 0.62),
+          { path: traceEllipse(position, 0.5 + 1.1 * size), paint: FIREFLY_CORE },
         ];
       }).flat(),
   };
@@ -99,8 +99,8 @@ function createWildflowers({ stage, palette, wind }: LayerContext, index: number
       return [
         {
           path: traceGrass(random, range, getRootY, {
-            height: 46 - index * 20,
-            spacing: 3,
+            height: 54 - index * 26,
+            spacing: 2,
             lean: wind * 0.5,
           }),
           paint: color,
@@ -122,7 +122,7 @@ export function createFirefliesLayer(context: LayerContext): SpriteSet {
     [getStageX(stage, 0.5), 548],
     [stage.width * 0.62, 62],
     FIREFLY_GREEN,
-    interpolate(0.1, 0.24, intensity),
+    interpolate(0.05, 0.14, intensity),
   );
   return {
     essentials: [glow, ...swarms.slice(0, 3)],

@@ -20,9 +20,9 @@ const HALO_COUNT = 5;
 
 function drawRing(center: Point, radius: number, color: string, opacity: number): Shape {
   const stops: GradientStop[] = [
-    [0.7, color, 0],
-    [0.88, color, 0.3],
-    [0.955, color, 1],
+    [0.55, color, 0],
+    [0.82, color, 0.3],
+    [0.94, color, 1],
     [1, color, 0],
   ];
   return { path: traceEllipse(center, radius), paint: createRadialGradient(stops), opacity };
@@ -48,7 +48,7 @@ export function createHeartbeatLayer({ stage, moon, intensity }: LayerContext): 
           center,
           interpolate(radius + 20, reach, fraction ** 1.15),
           light,
-          interpolate(0.13, 0.03, fraction),
+          interpolate(0.085, 0.03, fraction),
         ),
       ),
   };
@@ -56,7 +56,7 @@ export function createHeartbeatLayer({ stage, moon, intensity }: LayerContext): 
     ...common,
     name: `pulse${index}`,
     motions: [createBeatRing({ index, count: PULSE_COUNT }, radius / reach)],
-    draw: () => [drawRing(center, reach, light, 0.3)],
+    draw: () => [drawRing(center, reach, light, 0.22)],
   }));
   const ripples = generateItems(2, (_, index): Sprite => ({
     name: `ripple${index}`,

@@ -95,22 +95,22 @@ function drawGalaxy(random: Random, band: Band, { palette, intensity }: LayerCon
   ): Shape[] =>
     generateItems(count, (fraction) => {
       const along = interpolate(from, to, fraction);
-      const size = random.drawLogUniform(3.5, 11);
+      const size = random.drawLogUniform(4, 14);
       const center = band.getPoint(
         along,
-        getOffset(fraction) + 9 * getMeander(along) + random.drawUniform(-3, 3),
+        getOffset(fraction) + 9 * getMeander(along) + random.drawUniform(-6, 6),
       );
       return drawGlow(
         center,
         [size * 2.3, size],
         dust,
-        0.5 - 0.22 * along,
+        0.42 - 0.2 * along,
         band.angleDegrees + random.drawUniform(-45, 45),
       );
     });
   return [
     ...drawClouds(9, 0.9, 10, 92, BAND_BLUE, 0.2),
-    ...drawClouds(14, 0.85, 34, 42, BAND_VIOLET, 0.24),
+    ...drawClouds(14, 0.85, 40, 50, BAND_VIOLET, 0.26),
     ...drawClouds(9, 0.42, 20, 32, CORE_CREAM, 0.36),
     ...drawClouds(30, 0.85, 44, 12, STAR_WHITE, 0.24),
     ...drawDustLane(36, 0.08, 0.92, () => 2),
@@ -129,7 +129,7 @@ function drawGalaxyStars(
   const drawBandPosition = (): Point =>
     band.getPoint(random.drawFraction(), BAND_HALF_WIDTH * drawBellValue(random));
   return [
-    ...drawStars(count * 0.76, STAR_WHITE, drawBandPosition, 0.72),
+    ...drawStars(count * 0.76, STAR_WHITE, drawBandPosition, 0.82),
     ...drawStars(count * 0.2, '#c4d4ff', () => drawPointInBox(random, box), 0.85),
     ...drawStars(count * 0.04, CORE_CREAM, drawBandPosition, 1.2),
   ];

@@ -20,10 +20,12 @@ import {
   scaleCount,
 } from '@/components/sky/picture/stage';
 import { interpolate } from '@/domain/math';
+import { getSoundPalette } from '@/domain/skyPalette';
 import type { Random } from '@/dsp/primitives/random';
 
 import { createCloudBank, createFogBank, splitIntoGroups } from './sharedSprites';
 
+const RAIN_COLOR = getSoundPalette('rain').light;
 /** Each depth is this many sheets that fall one after another, so that one is always entering. */
 const SHEET_COUNT = 3;
 const SHEET_SCATTER = 24;
@@ -49,8 +51,8 @@ const FAR_RAIN: RainDepth = {
   speed: 140,
   share: 0.55,
   length: 11,
-  width: 0.7,
-  opacity: 0.3,
+  width: 0.75,
+  opacity: 0.4,
 };
 const MIDDLE_RAIN: RainDepth = {
   name: 'middle',
@@ -59,8 +61,8 @@ const MIDDLE_RAIN: RainDepth = {
   speed: 240,
   share: 0.33,
   length: 20,
-  width: 0.95,
-  opacity: 0.42,
+  width: 1,
+  opacity: 0.52,
 };
 const NEAR_RAIN: RainDepth = {
   name: 'near',
@@ -70,17 +72,14 @@ const NEAR_RAIN: RainDepth = {
   share: 0.12,
   length: 38,
   width: 1.4,
-  opacity: 0.46,
+  opacity: 0.55,
 };
 
-function createRainSheets(
-  depth: RainDepth,
-  { stage, palette, intensity, wind }: LayerContext,
-): Sprite[] {
+function createRainSheets(depth: RainDepth, { stage, intensity, wind }: LayerContext): Sprite[] {
   const top = stage.skyTop - 70;
   const sheetHeight = (depth.bottomY - top) / (SHEET_COUNT - 1);
   const fall = sheetHeight * SHEET_COUNT;
-  const slant = 0.07 + 0.3 * wind;
+  const slant = 0.1 + 0.28 * wind;
   const length = depth.length * interpolate(0.65, 1.25, intensity);
   const middleY = (top + depth.bottomY) / 2;
   const overhang = (slant * (depth.bottomY - top)) / 2 + SHEET_SCATTER;
@@ -112,13 +111,13 @@ function createRainSheets(
     draw: (random) =>
       [1, 0.55].map((gain) => ({
         path: traceStreaks(random),
-        paint: palette.light,
+        paint: RAIN_COLOR,
         opacity: depth.opacity * gain,
       })),
   }));
 }
 
-function createSplashRing({ stage, palette }: LayerContext, index: number): Sprite {
+function createSplashRing({ stage }: LayerContext, index: number): Sprite {
   const nearness = (index * 0.382 + 0.3) % 1;
   const radius = interpolate(10, 23, nearness);
   const scatterX = stage.width * 0.2;
@@ -143,15 +142,15 @@ function createSplashRing({ stage, palette }: LayerContext, index: number): Spri
     draw: () =>
       [1, 0.64, 0.3].map((size) => ({
         path: traceEllipse(center, radius * size, radius * size * 0.24),
-        paint: palette.light,
+        paint: RAIN_COLOR,
         strokeWidth: 0.8,
-        opacity: 0.2 + 0.5 * size,
+        opacity: 0.45 + 0.5 * size,
       })),
   };
 }
 
 /** Rings too small and many to animate one by one. */
-function createRingField({ stage, palette, intensity }: LayerContext, index: number): Sprite {
+function createRingField({ stage, intensity }: LayerContext, index: number): Sprite {
   const box = createBand(stage, HORIZON_Y + 8, 562);
   return {
     name: `ringField${index}`,
@@ -171,12 +170,12 @@ function createRingField({ stage, palette, intensity }: LayerContext, index: num
         path: joinPaths(scaleCount(stage, interpolate(12, 56, intensity)), () => {
           const center = drawPointInBox(random, box, 3);
           const radius =
-            interpolate(1.5, 8, (center[1] - box.y) / box.height) * random.drawUniform(0.5, 1.2);
+            interpolate(2, 10, (center[1] - box.y) / box.height) * random.drawUniform(0.5, 1.2);
           return traceEllipse(center, radius, radius * 0.23);
         }),
-        paint: palette.light,
-        strokeWidth: 0.55,
-        opacity: 0.4,
+        paint: RAIN_COLOR,
+        strokeWidth: 0.6,
+        opacity: 0.55,
       },
     ],
   };
@@ -196,7 +195,7 @@ function createOvercast({ stage, palette, intensity }: LayerContext): Sprite[] {
       ...createCloudBank(
         `overcast${index}`,
         createBand(stage, top, top + 122, 105),
-        { lit, shade },
+        { lit, shade, opacity: interpolate(0.45, 1, intensity) },
         26,
       ),
       order: 0.1 + 0.3 * lowness,

@@ -36,9 +36,9 @@ const BANK_TOPS = [96, 148, 200, 252];
 
 /** Successive rolls of thunder light these cells in turn. `bank` is the one in front of the glow. */
 const CELLS = [
-  { offsetX: -22, y: 214, bank: 2 },
-  { offsetX: -120, y: 258, bank: 3 },
-  { offsetX: 70, y: 170, bank: 1 },
+  { offsetX: -22, y: 230, bank: 2 },
+  { offsetX: -120, y: 276, bank: 3 },
+  { offsetX: 70, y: 186, bank: 1 },
 ];
 
 function getBankOrder(index: number): number {
@@ -142,7 +142,7 @@ export function createStormLayer(context: LayerContext): SpriteSet {
     ...createGlowSprite(
       'afterglow',
       'clouds',
-      [stage.valleyX - 30, getSkyY(stage, 212)],
+      [stage.valleyX - 30, getSkyY(stage, 228)],
       [170, 88],
       LIGHTNING_VIOLET,
       0.46,

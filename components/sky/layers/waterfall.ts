@@ -32,11 +32,12 @@ import type { LayerContext } from '@/components/sky/picture/blend';
 import { RESOLUTION, type Sprite, type SpriteSet } from '@/components/sky/picture/sprite';
 import { getSkyY } from '@/components/sky/picture/stage';
 import { interpolate } from '@/domain/math';
-import type { SkyPalette } from '@/domain/skyPalette';
+import { getSoundPalette, type SkyPalette } from '@/domain/skyPalette';
 import type { Random } from '@/dsp/primitives/random';
 
 import { createCloudBank, createGlowSprite } from './sharedSprites';
 
+const FOAM_COLOR = getSoundPalette('stream').light;
 const FALL_SPEED = 45;
 const BROOK_SPEED = 14;
 const LEDGE_Y = 438;
@@ -118,7 +119,7 @@ function drawBoulder(random: Random, [x, y]: Point, radius: number, palette: Sky
 
 function drawCascade(random: Random, cascade: Cascade, palette: SkyPalette): Shape[] {
   const { lip, foot, footWidth } = cascade;
-  const water = getLitColor(palette, 0.7);
+  const water = mixColors(palette.horizon, FOAM_COLOR, 0.75);
   const drawStrands = (count: number, width: number, opacity: number): Shape => ({
     path: joinPaths(count, () =>
       traceStrand(
@@ -151,18 +152,13 @@ function drawCascade(random: Random, cascade: Cascade, palette: SkyPalette): Sha
     },
     ...generateItems(3, () => drawStrands(footWidth / 6, 3.6, 0.2)),
     ...generateItems(2, () => drawStrands(footWidth / 4, 0.9, 0.42)),
-    drawGlow(foot, [footWidth * 0.9, 8], palette.light, 0.7),
+    drawGlow(foot, [footWidth * 0.9, 8], FOAM_COLOR, 0.7),
     drawBoulder(random, [foot[0] - footWidth * 0.62, foot[1] + 2], 7, palette),
     drawBoulder(random, [foot[0] + footWidth * 0.66, foot[1] + 3], 5, palette),
   ];
 }
 
-function createFallingStreaks(
-  cascades: Cascade[],
-  box: Box,
-  { palette }: LayerContext,
-  index: number,
-): Sprite {
+function createFallingStreaks(cascades: Cascade[], box: Box, index: number): Sprite {
   const drop = 22;
   return {
     name: `streaks${index}`,
@@ -191,7 +187,7 @@ function createFallingStreaks(
             1.1,
           );
         }),
-        paint: palette.light,
+        paint: FOAM_COLOR,
         opacity: 0.6,
       })),
   };
@@ -230,7 +226,7 @@ function createBrookSprites(cascade: Cascade, { palette }: LayerContext): Sprite
   const paint = createVerticalGradient(
     y,
     y + 64,
-    createFadeStops(palette.light, [0.9, 0.55, 0.35, 0.1]),
+    createFadeStops(FOAM_COLOR, [0.9, 0.55, 0.35, 0.1]),
   );
   const common = { slot: 'islands', box, resolution: RESOLUTION.fine } as const;
   const bed: Sprite = {
@@ -261,7 +257,7 @@ function createBrookSprites(cascade: Cascade, { palette }: LayerContext): Sprite
         return [
           {
             path: traceLevelLens([rockX + 2, rockY + radius * 0.22], radius * 3.8, 2),
-            paint: palette.light,
+            paint: FOAM_COLOR,
             opacity: 0.42,
           },
           drawBoulder(random, [rockX, rockY], radius, palette),
@@ -308,7 +304,7 @@ export function createWaterfallLayer(context: LayerContext): SpriteSet {
       'mist',
       [foot[0] + 8, foot[1] - 10],
       [46, 22],
-      palette.light,
+      FOAM_COLOR,
       interpolate(0.14, 0.4, intensity),
     ),
     motions: [
@@ -332,7 +328,7 @@ export function createWaterfallLayer(context: LayerContext): SpriteSet {
       brook,
       falls,
       ...generateItems(STREAK_PHASE_COUNT, (_, index) =>
-        createFallingStreaks(cascades, box, context, index),
+        createFallingStreaks(cascades, box, index),
       ),
     ],
     details: [

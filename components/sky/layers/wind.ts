@@ -43,8 +43,8 @@ import { getSkyPoint, splitIntoGroups, type SkyPosition } from './sharedSprites'
 const LEAF_COLORS = ['#d9a05b', '#b9c79a', '#c9784a', '#e2c785'];
 const WISPS: SkyPosition[] = [
   [0.42, 214],
-  [0.7, 272],
-  [0.25, 296],
+  [0.7, 290],
+  [0.2, 270],
   [0.68, 168],
 ];
 const LEAF_COUNT = 9;
@@ -83,7 +83,7 @@ function drawWisp(random: Random, box: Box, color: string): Shape[] {
       ),
     ),
     ...generateItems(4, () => ({ path: traceStrands(3, 7), paint: color, opacity: 0.05 })),
-    ...generateItems(3, () => ({ path: traceStrands(4, 1.5), paint: color, opacity: 0.15 })),
+    ...generateItems(3, () => ({ path: traceStrands(4, 1.5), paint: color, opacity: 0.12 })),
     { path: traceStrands(2, 1), paint: color, opacity: 0.42 },
   ];
 }
@@ -114,7 +114,7 @@ function createWisp(
         timeBase: 'windSeconds',
       }),
     ],
-    draw: (random) => drawWisp(random, box, palette.light),
+    draw: (random) => drawWisp(random, box, getLitColor(palette, 0.7)),
   };
 }
 

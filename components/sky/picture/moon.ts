@@ -8,7 +8,7 @@ import {
   mixColors,
   WHITE,
 } from '@/components/sky/geometry/paint';
-import { traceEllipse } from '@/components/sky/geometry/path';
+import { traceBlob, traceEllipse } from '@/components/sky/geometry/path';
 import { generateItems } from '@/components/sky/geometry/sampling';
 import {
   createBox,
@@ -22,30 +22,50 @@ import { getSoundPalette } from '@/domain/skyPalette';
 import type { Random } from '@/dsp/primitives/random';
 
 import type { Environment, Moon } from './blend';
-import { DENSE_GAIN, RESOLUTION, type Sprite, type SpriteSet } from './sprite';
+import { RESOLUTION, type Sprite, type SpriteSet } from './sprite';
 import { HORIZON_Y } from './stage';
 
 /** The moon's shapes are drawn at this radius around the origin, then scaled. */
 const MODEL_RADIUS = 100;
 const GLITTER_BOTTOM_Y = 570;
+/** A translucent moon looks grey, so the disc fades later than its glow. */
+const DISC_GAIN = 2.2;
 
-/** The near side's seas: x, y, two radii and rotation in degrees. */
+/** The near side's seas: x, y and two radii. Neighbours overlap, as they do on the moon. */
 const MARIA = [
-  [-52, -8, 36, 58, 12],
-  [-26, -44, 42, 34, -20],
-  [18, -40, 27, 26, 0],
-  [38, -10, 32, 28, 30],
-  [70, -26, 16, 20, -15],
-  [60, 20, 19, 29, 10],
-  [36, 30, 15, 17, 0],
-  [-18, 32, 30, 25, 0],
-  [-50, 42, 17, 17, 0],
-  [-4, -72, 44, 10, 4],
-  [0, -10, 20, 14, 0],
+  [-60, -6, 22, 38],
+  [-44, -22, 22, 22],
+  [-26, -46, 27, 22],
+  [16, -42, 18, 17],
+  [34, -14, 22, 19],
+  [70, -28, 10, 13],
+  [60, 14, 12, 20],
+  [36, 22, 9, 13],
+  [-34, 12, 22, 17],
+  [-18, 34, 19, 16],
+  [-52, 42, 11, 11],
+  [-4, -16, 15, 9],
 ];
 
 /** Crescent with its horns to the upper right. */
 export const CRESCENT_PATH = 'M-26 -96.6A100 100 0 1 0 90 43.6A92 92 0 0 1 -26 -96.6Z';
+
+/** Stacked translucent outlines of different sizes give the seas soft, irregular shores. */
+function drawMaria(random: Random, shade: string, opacity: number): Shape[] {
+  const traceSea = ([x, y, radiusX, radiusY]: number[], size: number): string =>
+    traceBlob(
+      generateItems(9, (_, index) => {
+        const angle = (index * 2 * Math.PI) / 9;
+        const reach = size * random.drawUniform(0.75, 1.25);
+        return [x + radiusX * reach * Math.cos(angle), y + radiusY * reach * Math.sin(angle)];
+      }),
+    );
+  return generateItems(9, (fraction) => ({
+    path: MARIA.map((sea) => traceSea(sea, 1.32 - 0.7 * fraction)).join(''),
+    paint: shade,
+    opacity: opacity / 9,
+  }));
+}
 
 function drawCraters(random: Random, shade: string): Shape[] {
   return generateItems(26, () => {
@@ -53,7 +73,7 @@ function drawCraters(random: Random, shade: string): Shape[] {
     const distance = 86 * Math.sqrt(random.drawFraction());
     const center = [distance * Math.cos(angle), distance * Math.sin(angle)] as const;
     const isBright = random.drawFraction() < 0.4;
-    return drawGlow(center, random.drawUniform(4, 12), isBright ? WHITE : shade, 0.26);
+    return drawGlow(center, random.drawUniform(3, 9), isBright ? WHITE : shade, 0.2);
   });
 }
 
@@ -61,11 +81,9 @@ function drawFullMoon(random: Random, top: string, bottom: string, shade: string
   const disc = traceEllipse([0, 0], MODEL_RADIUS);
   return [
     { path: disc, paint: createVerticalGradient(-90, 90, createColorStops(top, bottom)) },
-    ...MARIA.map(([x, y, radiusX, radiusY, rotation]) =>
-      drawGlow([x, y], [radiusX, radiusY], shade, 0.5, rotation),
-    ),
+    ...drawMaria(random, shade, 0.46),
     ...drawCraters(random, shade),
-    drawGlow([-8, 68], 22, WHITE, 0.35),
+    drawGlow([-8, 68], 26, WHITE, 0.18),
     {
       path: disc,
       paint: createRadialGradient([
@@ -86,14 +104,12 @@ function drawDisc(random: Random, { soundId }: Moon, { palette }: Environment): 
   if (soundId === 'brown') return drawFullMoon(random, '#ffdc9c', '#f2923c', '#c47436');
   if (soundId !== 'heartbeat') {
     const shade = mixColors(light, palette.lowerSky, 0.48);
-    return drawFullMoon(random, mixColors(light, WHITE, 0.45), light, shade);
+    return drawFullMoon(random, light, mixColors(light, palette.horizon, 0.16), shade);
   }
-  const earthshine = mixColors(palette.lowerSky, light, 0.16);
+  const earthshine = mixColors(palette.lowerSky, light, 0.2);
   return [
-    { path: traceEllipse([0, 0], MODEL_RADIUS - 1), paint: earthshine, opacity: 0.85 },
-    ...MARIA.map(([x, y, radiusX, radiusY]) =>
-      drawGlow([x, y], [radiusX, radiusY], palette.lowerSky, 0.3),
-    ),
+    { path: traceEllipse([0, 0], MODEL_RADIUS - 1), paint: earthshine, opacity: 0.5 },
+    ...drawMaria(random, palette.lowerSky, 0.2),
     ...drawCrescent(light),
   ];
 }
@@ -138,7 +154,7 @@ export function createMoonSprites(moon: Moon, environment: Environment): SpriteS
     order: 0.5,
     box: createCenteredBox(center, radius + 1),
     resolution: RESOLUTION.sharp,
-    opacityGain: DENSE_GAIN,
+    opacityGain: DISC_GAIN,
     draw: (random) =>
       positionShapes(drawDisc(random, moon, environment), center, radius / MODEL_RADIUS),
   };

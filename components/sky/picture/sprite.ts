@@ -34,7 +34,7 @@ export const RESOLUTION = { sharp: 1, fine: 0.65, soft: 0.45, blurred: 0.2 } as 
 
 /** Opacity gain of an object, which must not look translucent in a quiet layer. */
 export const SOLID_GAIN = 5;
-/** Opacity gain of the moon, clouds and swell. */
+/** Opacity gain of clouds, swell and lamps. */
 export const DENSE_GAIN = 1.5;
 
 /** One static SVG, and the motion of the view around it. */

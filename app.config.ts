@@ -26,7 +26,6 @@ const config: ExpoConfig = {
   userInterfaceStyle: 'dark',
   backgroundColor: BACKGROUND_COLOR,
   icon: `./assets/icons/${DEFAULT_APP_ICON_ID}.png`,
-  extra: { eas: { projectId: process.env.EAS_PROJECT_ID } },
   // Compiles the App Intents into the app target, where Siri requires its phrases to be.
   experiments: { inlineModules: { watchedDirectories: ['targets/intents'] } },
 

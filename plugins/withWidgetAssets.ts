@@ -17,9 +17,9 @@ const PREVIEW_BUTTON_SIZE_PX = 144;
 const PREVIEW_MARGIN_PX = 48;
 
 const PREVIEW_PATHS = {
-  small: '.expo/widget-previews/small.png',
-  medium: '.expo/widget-previews/medium.png',
-};
+  small: './.expo/widget-previews/small.png',
+  medium: './.expo/widget-previews/medium.png',
+} as const;
 
 const COMMON_WIDGET_OPTIONS = {
   label: `@string/${getResourceName('widgetName')}`,

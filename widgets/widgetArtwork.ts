@@ -96,13 +96,13 @@ export function createWidgetArtwork(palette: SkyPalette): WidgetArtwork {
       polygons: [shapes.lake],
       stops: [
         createStop(SHORE_Y, mixColors(lowerSky, horizon, 0.4)),
-        createStop(SHORE_Y + 16, mixColors(upperSky, lowerSky, 0.5)),
+        createStop(SHORE_Y + 10, mixColors(upperSky, lowerSky, 0.5)),
         createStop(ARTWORK_HEIGHT, zenith),
       ],
     },
     {
       polygons: shapes.ripples,
-      stops: [createStop(SHORE_Y, light, 0.6), createStop(SHORE_Y + 16, light, 0.05)],
+      stops: [createStop(SHORE_Y, light, 0.55), createStop(SHORE_Y + 10, light, 0.02)],
     },
     fillSolid(shapes.pines, zenith, 1),
   ];

@@ -6,7 +6,7 @@ export const ARTWORK_WIDTH = 360;
 export const ARTWORK_HEIGHT = 170;
 export const SHORE_Y = 98;
 
-const MOON = { x: 130, y: 34, radius: 13 };
+const MOON = { x: 146, y: 34, radius: 13 };
 const MOON_HALO_COUNT = 12;
 const STAR_COUNT = 44;
 const STAR_FIELD_HEIGHT = 66;
@@ -103,7 +103,7 @@ function createCrescent(): Polygon {
 
 function createStars(isBright: boolean): Polygon[] {
   return createRange(STAR_COUNT)
-    .filter((index) => (index % 4 === 0) === isBright)
+    .filter((index) => (index % 3 === 0) === isBright)
     .map((index) => ({
       x: ((index * SCATTER_STEPS.x) % 1) * ARTWORK_WIDTH + 9 * Math.sin(index ** 2),
       y: ((index * SCATTER_STEPS.y) % 1) * STAR_FIELD_HEIGHT,
@@ -138,10 +138,10 @@ export function createWidgetShapes(): WidgetShapes {
     moonlitFaces: MOONLIT_FACES.map(parsePoints),
     nearRidge: createRidge(NEAR_RIDGE),
     lake: createBand(SHORE_Y),
-    ripples: createRange(5).map((index) =>
+    ripples: createRange(4).map((index) =>
       createEllipse(
         MOON.x + 4 * Math.sin(index * 2.4),
-        SHORE_Y + 2 + index * 3,
+        SHORE_Y + 2 + index * 2.5,
         9 + index * 3,
         0.5,
       ),

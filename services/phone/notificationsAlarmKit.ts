@@ -3,11 +3,11 @@ import type { Alarm, AlarmLabels } from '@/services/notifications';
 
 import { ALARM_SOUND_FILE_NAME, SNOOZE_DURATION_MS } from './notificationsConfig';
 
-/** The most alarms that one Dawn setting produces; the last asks the user to open the app. */
-const FULL_SCHEDULE_LENGTH = 56;
+/** Dawn's 56 dates less a withdrawn one. The last date's body asks the user to open the app. */
+const FULL_SCHEDULE_MIN_LENGTH = 55;
 
 function serializeRequests(alarms: Alarm[], labels: AlarmLabels): string[] {
-  const lastIndex = alarms.length >= FULL_SCHEDULE_LENGTH ? alarms.length - 1 : null;
+  const lastIndex = alarms.length >= FULL_SCHEDULE_MIN_LENGTH ? alarms.length - 1 : null;
   return alarms.map(({ id, ringsAtMs, title, body }, index) =>
     JSON.stringify({
       id,

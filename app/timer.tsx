@@ -1,0 +1,1 @@
+export { TimerSheet as default } from '@/components/timer/TimerSheet';

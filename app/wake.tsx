@@ -1,0 +1,1 @@
+export { WakeScreen as default } from '@/components/wake/WakeScreen';

@@ -1,0 +1,102 @@
+import { lightFormat } from 'date-fns';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import { ClockFace } from '@/components/clock/ClockFace';
+import { SCHEDULE_ICONS } from '@/components/nursery/ColourBadge';
+import { CRY_STATUS_ICONS, useCryStatus } from '@/components/nursery/useCryStatus';
+import { Icon, type IconName } from '@/components/ui/Icon';
+import { Text } from '@/components/ui/Text';
+import type { ScheduleColour } from '@/domain/nursery';
+import { MINUTE_MS, SECOND_MS } from '@/domain/time';
+import { useFormatters } from '@/hooks/useFormatters';
+import { useNextWakeMs } from '@/hooks/useNextWakeMs';
+import { useNowMs } from '@/hooks/useNowMs';
+import { useAppStore } from '@/hooks/useRuntime';
+import { spacing } from '@/theme';
+
+import { getBurnInOffset, MAX_OFFSET } from './burnInOffset';
+
+const SCHEDULE_ICON_RATIO = 0.26;
+
+interface BedsideClockProps {
+  fontSize: number;
+  color: string;
+  scheduleColour: ScheduleColour | undefined;
+}
+
+/** The time, above the active OK-to-wake entry, the next Dawn and the state of cry detection. */
+export function BedsideClock({ fontSize, color, scheduleColour }: BedsideClockProps): ReactElement {
+  const { t } = useTranslation();
+  const { formatTime } = useFormatters();
+  const showSeconds = useAppStore('bedside', (settings) => settings.showSeconds);
+  const isSnoozed = useAppStore('dawn', (alarm) => alarm.snoozedUntil !== null);
+  const nowMs = useNowMs(showSeconds ? SECOND_MS : MINUTE_MS);
+  const wakeMs = useNextWakeMs();
+  const cryStatus = useCryStatus();
+  const { x, y } = getBurnInOffset(nowMs);
+
+  return (
+    <View style={[styles.block, { transform: [{ translateX: x }, { translateY: y }] }]}>
+      <ClockFace
+        time={nowMs}
+        fontSize={fontSize}
+        color={color}
+        seconds={showSeconds ? lightFormat(nowMs, 'ss') : undefined}
+      />
+      {scheduleColour && (
+        <View aria-live="polite" style={[styles.line, styles.scheduleLine]}>
+          <Icon
+            name={SCHEDULE_ICONS[scheduleColour]}
+            size={Math.round(fontSize * SCHEDULE_ICON_RATIO)}
+            color={color}
+          />
+          <Text preset="heading" color={color} style={styles.text}>
+            {t(`nursery.colours.${scheduleColour}`)}
+          </Text>
+        </View>
+      )}
+      {wakeMs !== null && (
+        <StatusLine
+          icon="alarm-outline"
+          color={color}
+          text={t(isSnoozed ? 'dawn.snoozedUntil' : 'now.nextDawn', { time: formatTime(wakeMs) })}
+        />
+      )}
+      {cryStatus !== null && (
+        <StatusLine
+          icon={CRY_STATUS_ICONS[cryStatus]}
+          color={color}
+          text={t(`nursery.cryStatus.${cryStatus}`)}
+        />
+      )}
+    </View>
+  );
+}
+
+function StatusLine({
+  icon,
+  text,
+  color,
+}: {
+  icon: IconName;
+  text: string;
+  color: string;
+}): ReactElement {
+  return (
+    <View style={styles.line}>
+      <Icon name={icon} size={16} color={color} />
+      <Text preset="overline" color={color} style={styles.text}>
+        {text}
+      </Text>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  block: { alignItems: 'center', gap: spacing.sm, padding: MAX_OFFSET },
+  line: { maxWidth: '100%', flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
+  scheduleLine: { gap: spacing.md, marginBottom: spacing.sm },
+  text: { flexShrink: 1 },
+});

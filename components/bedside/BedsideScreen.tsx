@@ -1,0 +1,120 @@
+import { NavigationBar } from 'expo-navigation-bar';
+import { useIsFocused } from 'expo-router';
+import { StatusBar } from 'expo-status-bar';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Pressable, ScrollView, StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { useLayout } from '@/components/ui/useLayout';
+import { BRIGHTNESS_RANGE } from '@/domain/bedside';
+import { interpolate } from '@/domain/math';
+import { getActiveEntry } from '@/domain/nursery';
+import { MINUTE_MS } from '@/domain/time';
+import { useNowMs } from '@/hooks/useNowMs';
+import { useAppStore, useControllers } from '@/hooks/useRuntime';
+import { spacing } from '@/theme';
+import { bedsideThemes } from '@/theme/night';
+
+import { BedsideClock } from './BedsideClock';
+import { BedsideSky } from './BedsideSky';
+import { ControlStrip } from './ControlStrip';
+import { createActivationProps } from './createActivationProps';
+import { useAutoHide } from './useAutoHide';
+import { useBedsideMode } from './useBedsideMode';
+
+const MIN_CONTENT_OPACITY = 0.45;
+const STRIP_WIDTH = { landscape: 340, portrait: 460 };
+/** The widest time, with its seconds and its period, is this many font sizes wide. */
+const CLOCK_WIDTH_EM = 3.1;
+const MAX_CLOCK_HEIGHT_FRACTION = 0.42;
+const PORTRAIT_TOP_FRACTION = 0.08;
+
+function getContentOpacity(brightness: number): number {
+  const { minimum, maximum } = BRIGHTNESS_RANGE;
+  return interpolate(MIN_CONTENT_OPACITY, 1, (brightness - minimum) / (maximum - minimum));
+}
+
+export function BedsideScreen(): ReactElement {
+  useBedsideMode();
+  const { t } = useTranslation();
+  const { width, height, isShort, isPhoneLandscape } = useLayout();
+  const insets = useSafeAreaInsets();
+  const isFocused = useIsFocused();
+  const { bedside } = useControllers();
+  const strip = useAutoHide();
+  const opacity = useAppStore('bedside', ({ brightness }) => getContentOpacity(brightness));
+  const schedule = useAppStore('nursery', (nursery) => nursery.schedule);
+  const scheduleColour = getActiveEntry(schedule, useNowMs(MINUTE_MS))?.colour;
+  const theme = bedsideThemes[scheduleColour ?? 'plain'];
+
+  const sidePadding = Math.max(insets.left, insets.right, spacing.lg);
+  const isStripBeside = isPhoneLandscape && strip.isVisible;
+  const stripWidth = Math.min(STRIP_WIDTH.landscape, width / 2);
+  const clockWidth = width - 2 * sidePadding - (isStripBeside ? stripWidth : 0);
+  const fontSize = Math.min(clockWidth / CLOCK_WIDTH_EM, height * MAX_CLOCK_HEIGHT_FRACTION);
+
+  return (
+    <View
+      inert={!isFocused}
+      onAccessibilityEscape={bedside.exitBedside}
+      style={[styles.root, { backgroundColor: theme.background }]}
+    >
+      <StatusBar hidden style="light" />
+      <NavigationBar hidden />
+      <BedsideSky background={theme.background} />
+      <ScrollView
+        bounces={false}
+        showsVerticalScrollIndicator={false}
+        contentContainerStyle={[
+          styles.content,
+          isPhoneLandscape && styles.row,
+          {
+            paddingHorizontal: sidePadding,
+            paddingTop: insets.top + spacing.lg,
+            paddingBottom: insets.bottom + spacing.lg,
+          },
+        ]}
+      >
+        <Pressable
+          role="button"
+          {...(strip.isVisible
+            ? createActivationProps(t('bedside.hideControls'), strip.hideNow)
+            : createActivationProps(t('bedside.showControls'), strip.showPinned))}
+          onPress={strip.isVisible ? strip.hideNow : strip.showTemporarily}
+          style={StyleSheet.absoluteFill}
+        />
+        <View
+          style={[
+            styles.clock,
+            { opacity },
+            isPhoneLandscape
+              ? styles.clockBeside
+              : !isShort && { paddingTop: height * PORTRAIT_TOP_FRACTION },
+          ]}
+        >
+          <BedsideClock fontSize={fontSize} color={theme.content} scheduleColour={scheduleColour} />
+        </View>
+        {strip.isVisible && (
+          <View
+            style={[
+              styles.strip,
+              { opacity, maxWidth: isPhoneLandscape ? stripWidth : STRIP_WIDTH.portrait },
+            ]}
+          >
+            <ControlStrip theme={theme} onInteraction={strip.showTemporarily} />
+          </View>
+        )}
+      </ScrollView>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  root: { flex: 1 },
+  content: { flexGrow: 1, justifyContent: 'space-between' },
+  row: { flexDirection: 'row' },
+  clock: { pointerEvents: 'none' },
+  clockBeside: { flex: 1, justifyContent: 'center' },
+  strip: { width: '100%', alignSelf: 'center' },
+});

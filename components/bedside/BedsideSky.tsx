@@ -1,0 +1,49 @@
+import { useIsFocused } from 'expo-router';
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import Animated from 'react-native-reanimated';
+
+import { Sky } from '@/components/sky/Sky';
+import { useActiveSelection } from '@/hooks/useActiveSelection';
+import { useAppStore, useControllers } from '@/hooks/useRuntime';
+
+const SKY_OPACITY = 0.2;
+const COLOR_CHANGE_MS = 3000;
+
+/**
+ * The current sky at `SKY_OPACITY` on `background`. A veil above the sky gives the same pixels as
+ * a translucent sky, without compositing its layers offscreen.
+ */
+export function BedsideSky({ background }: { background: string }): ReactElement {
+  const { output } = useControllers();
+  const { layers } = useActiveSelection();
+  const isFocused = useIsFocused();
+  const isForeground = useAppStore('device', (device) => device.isForeground);
+  const isPlaying = useAppStore('player', (player) => player.status === 'playing');
+  return (
+    <View style={styles.root}>
+      <Sky
+        layers={layers}
+        isPlaying={isPlaying}
+        isVisible={isFocused && isForeground}
+        subscribeToSoundEvents={output.subscribeToSoundEvents}
+      />
+      <Animated.View
+        testID="bedside-background"
+        style={[
+          styles.veil,
+          {
+            backgroundColor: background,
+            transitionProperty: 'backgroundColor',
+            transitionDuration: COLOR_CHANGE_MS,
+          },
+        ]}
+      />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  root: { ...StyleSheet.absoluteFill, pointerEvents: 'none' },
+  veil: { ...StyleSheet.absoluteFill, opacity: 1 - SKY_OPACITY },
+});

@@ -1,0 +1,63 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import { Text } from '@/components/ui/Text';
+import { formatCountdown, MINUTE_MS } from '@/domain/time';
+import { getCountdownSchedule } from '@/domain/timer';
+import { useActiveSelection, useSelectionName } from '@/hooks/useActiveSelection';
+import { useFormatters } from '@/hooks/useFormatters';
+import { useRemainingMs } from '@/hooks/useRemainingMs';
+import { useAppStore } from '@/hooks/useRuntime';
+
+/** The mix's name, above the state of the timer or of playback, and the cap when it limits. */
+export function PlaybackSummary({ color }: { color: string }): ReactElement {
+  const { t } = useTranslation();
+  const { formatPercent } = useFormatters();
+  const name = useSelectionName(useActiveSelection());
+  const timer = useAppStore('timer', (state) => state);
+  const isPlaying = useAppStore('player', (player) => player.status === 'playing');
+  const volumeCap = useAppStore('nursery', (nursery) => nursery.volumeCap);
+  const isCapLimiting = useAppStore('session', (session) => session.masterVolume > volumeCap);
+  const countdown = getCountdownSchedule(timer);
+
+  function getStatusText(): string {
+    if (!isPlaying) return t('player.paused');
+    if (timer.status === 'floor') return t('player.quietFloor');
+    if (isCapLimiting) return t('settings.cap', { percent: formatPercent(volumeCap) });
+    return t('player.playing');
+  }
+
+  return (
+    <View style={styles.summary}>
+      <Text color={color} numberOfLines={2}>
+        {name}
+      </Text>
+      {countdown === null ? (
+        <Text preset="caption" color={color}>
+          {getStatusText()}
+        </Text>
+      ) : (
+        <TimeLeft endMs={countdown.endMs} color={color} />
+      )}
+    </View>
+  );
+}
+
+function TimeLeft({ endMs, color }: { endMs: number; color: string }): ReactElement {
+  const { t } = useTranslation();
+  const remainingMs = useRemainingMs(endMs);
+  return (
+    <Text
+      role="timer"
+      aria-label={t('now.minutesLeft', { count: Math.ceil(remainingMs / MINUTE_MS) })}
+      preset="caption"
+      color={color}
+      isTabular
+    >
+      {formatCountdown(remainingMs)}
+    </Text>
+  );
+}
+
+const styles = StyleSheet.create({ summary: { flex: 1, alignItems: 'flex-start' } });

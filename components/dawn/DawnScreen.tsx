@@ -1,0 +1,94 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { RowGroup } from '@/components/ui/Panel';
+import { Screen } from '@/components/ui/Screen';
+import { Switch } from '@/components/ui/Switch';
+import { useLayout } from '@/components/ui/useLayout';
+import { RISE_RANGE_MIN, TARGET_VOLUME_RANGE } from '@/domain/dawnAlarm';
+import { useFormatters } from '@/hooks/useFormatters';
+import { useAppStore } from '@/hooks/useRuntime';
+import { colors, spacing } from '@/theme';
+
+import { AlarmSlider } from './AlarmSlider';
+import { AlarmTestButton } from './AlarmTestButton';
+import { DawnNotes } from './DawnNotes';
+import { DawnSky } from './DawnSky';
+import { DawnWarnings } from './DawnWarnings';
+import { DayPicker } from './DayPicker';
+import { NextRing } from './NextRing';
+import { useUpdateAlarm } from './useUpdateAlarm';
+import { WakeTime } from './WakeTime';
+
+/** The landscape rises by this much on a tall screen, so that the days stand on its shore. */
+const SKY_BOTTOM_INSET = 90;
+const TALL_MIN_HEIGHT = 700;
+const PICTURE_HEIGHT_FRACTION = 0.4;
+const DIMMING = { on: 0, off: 0.45, behindText: 0.6 };
+
+export function DawnScreen(): ReactElement {
+  const { t } = useTranslation();
+  const { formatPercent } = useFormatters();
+  const { height, isShort, isLargeText } = useLayout();
+  const insets = useSafeAreaInsets();
+  const updateAlarm = useUpdateAlarm();
+  const isEnabled = useAppStore('dawn', (alarm) => alarm.enabled);
+  const days = useAppStore('dawn', (alarm) => alarm.days);
+  // In these layouts the text reaches down to the bright horizon.
+  const isTextOverHorizon = isShort || isLargeText;
+  const dimming = isTextOverHorizon ? DIMMING.behindText : DIMMING[isEnabled ? 'on' : 'off'];
+
+  return (
+    <Screen
+      title={t('dawn.title')}
+      headerAccessory={
+        <Switch
+          label={t('dawn.switchLabel')}
+          isOn={isEnabled}
+          onChange={(enabled) => updateAlarm({ enabled })}
+        />
+      }
+      background={
+        <DawnSky
+          dimming={dimming}
+          bottomInset={height >= TALL_MIN_HEIGHT ? SKY_BOTTOM_INSET + insets.bottom : 0}
+        />
+      }
+    >
+      <View style={[styles.picture, { minHeight: height * PICTURE_HEIGHT_FRACTION }]}>
+        <View>
+          <WakeTime />
+          <NextRing />
+        </View>
+        <DawnWarnings />
+      </View>
+      <DayPicker days={days} onChange={(newDays) => updateAlarm({ days: newDays })} />
+      <RowGroup style={styles.panel}>
+        <AlarmSlider
+          field="riseMin"
+          label={t('dawn.rise')}
+          range={RISE_RANGE_MIN}
+          step={1}
+          formatValue={(minutes) => t('time.minutes', { minutes })}
+        />
+        <AlarmSlider
+          field="targetVolume"
+          label={t('dawn.targetVolume')}
+          range={TARGET_VOLUME_RANGE}
+          step={0.05}
+          formatValue={formatPercent}
+        />
+        <AlarmTestButton />
+        <DawnNotes />
+      </RowGroup>
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  picture: { flexGrow: 1, gap: spacing.md },
+  // Opaque, because it scrolls over the landscape.
+  panel: { backgroundColor: colors.surface },
+});

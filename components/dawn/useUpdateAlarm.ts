@@ -1,0 +1,16 @@
+import { router } from 'expo-router';
+import { useCallback } from 'react';
+
+import type { DawnSettings } from '@/domain/dawnAlarm';
+import { useControllers } from '@/hooks/useRuntime';
+
+/** Returns a function that changes the alarm, or opens the Pro sheet when that is refused. */
+export function useUpdateAlarm(): (change: Partial<DawnSettings>) => void {
+  const { dawn } = useControllers();
+  return useCallback(
+    (change) => {
+      if (dawn.updateAlarm(change) === 'proRequired') router.navigate('/pro');
+    },
+    [dawn],
+  );
+}

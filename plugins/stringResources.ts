@@ -7,7 +7,7 @@ import { NATIVE_STRINGS, type NativeStrings } from '@/locales/native';
 
 import { formatXml } from './generatedFiles';
 
-export type StringTable = Record<string, string>;
+type StringTable = Record<string, string>;
 
 /** The name by which Swift, Kotlin and XML refer to a key: `playScene` is `lullmere_play_scene`. */
 export function getResourceName(key: string): string {

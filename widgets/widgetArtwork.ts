@@ -27,7 +27,7 @@ export interface ArtworkLayer {
   stops: GradientStop[];
 }
 
-export interface WidgetArtwork {
+interface WidgetArtwork {
   width: number;
   height: number;
   /** From back to front. */

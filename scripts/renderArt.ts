@@ -16,7 +16,7 @@ import { renderThumbnails } from './art/thumbnails';
 
 const THUMBNAIL_DIRECTORY = path.resolve(__dirname, '../assets/thumbnails');
 const ICON_DIRECTORY = path.resolve(__dirname, '../assets/icons');
-const WEBP_OPTIONS = { quality: 82, alphaQuality: 80, effort: 6, smartSubsample: true };
+const WEBP_OPTIONS = { quality: 80, alphaQuality: 70, effort: 6, smartSubsample: true };
 const ICON_PIXELS = 1024;
 /** 108 dp at the highest Android density. */
 const ADAPTIVE_ICON_PIXELS = 432;

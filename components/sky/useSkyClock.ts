@@ -33,9 +33,10 @@ function useCues(subscribeToSoundEvents?: Subscribe<SoundEvent>): SharedValue<re
 
 /** The one value that every moving view reads. It advances on the UI thread. */
 export function useSkyClock(options: SkyClockOptions): SharedValue<SkyClock> {
-  const { isPlaying, isVisible } = options;
+  const { isPlaying, isVisible, subscribeToSoundEvents } = options;
+  const isFollowingSound = isPlaying && subscribeToSoundEvents !== undefined;
   const isStill = useReduceMotion();
-  const cues = useCues(options.subscribeToSoundEvents);
+  const cues = useCues(subscribeToSoundEvents);
   const clock = useSharedValue(STILL_CLOCK);
   const previousTimestampMs = useSharedValue(0);
 
@@ -50,11 +51,12 @@ export function useSkyClock(options: SkyClockOptions): SharedValue<SkyClock> {
           nowSeconds: Date.now() / 1000,
           frameSeconds: frameMs / 1000,
           isPlaying,
+          isFollowingSound,
           cues: cues.get(),
         };
         clock.set(advanceClock(clock.get(), input));
       },
-      [clock, cues, isPlaying, previousTimestampMs],
+      [clock, cues, isPlaying, isFollowingSound, previousTimestampMs],
     ),
     false,
   );

@@ -4,6 +4,7 @@ import {
   createFadeStops,
   createVerticalGradient,
   drawGlow,
+  mixColors,
   WHITE,
 } from '@/components/sky/geometry/paint';
 import { traceLevelLens } from '@/components/sky/geometry/path';
@@ -18,7 +19,7 @@ import { composePicture } from '@/components/sky/picture/composePicture';
 import { CRESCENT_PATH, drawCrescent } from '@/components/sky/picture/moon';
 import { createStage, type Stage } from '@/components/sky/picture/stage';
 import type { AppIconId } from '@/domain/appIcon';
-import { getSoundPalette } from '@/domain/skyPalette';
+import { getSoundPalette, type SkyPalette } from '@/domain/skyPalette';
 import type { SoundId } from '@/domain/sound';
 
 import { createSvgDocument, formatShapes } from './renderSvg';
@@ -39,6 +40,8 @@ interface IconDesign {
   soundId: SoundId;
   center: Point;
   radius: number;
+  /** Darkens the sky and the land, from 0 to 1, so that the motif stands out. */
+  depth: number;
   /** An icon's moon is larger than the sky's. */
   moon?: { center: Point; radius: number };
   /** Sprites that would clutter a small image. */
@@ -50,37 +53,63 @@ const ICON_DESIGNS: Record<AppIconId, IconDesign> = {
     soundId: 'heartbeat',
     center: [226, 282],
     radius: 130,
+    depth: 0,
+    omittedNames: ['moonGlow', 'valleyMist'],
     moon: { center: [230, 256], radius: 64 },
   },
   ocean: {
     soundId: 'ocean',
     center: [238, 432],
     radius: 98,
-    moon: { center: [238, 390], radius: 33 },
-    omittedNames: ['cliffSpray', 'cliff', 'hill', 'surf0'],
+    depth: 0.35,
+    moon: { center: [238, 394], radius: 36 },
+    omittedNames: [
+      'cliffSpray',
+      'cliff',
+      'hill',
+      'surf0',
+      'mountains',
+      'leftCloud',
+      'rightCloud',
+      'moonGlow',
+    ],
   },
   harvest: {
     soundId: 'brown',
     center: [232, 336],
     radius: 108,
+    depth: 0.6,
+    omittedNames: ['haze', 'valleyHaze'],
     moon: { center: [232, 316], radius: 66 },
   },
-  aurora: { soundId: 'green', center: [190, 268], radius: 130 },
+  aurora: { soundId: 'green', center: [160, 252], radius: 140, depth: 0.5 },
   campfire: {
     soundId: 'fire',
     center: [183, 540],
-    radius: 66,
+    radius: 68,
+    depth: 1,
     omittedNames: ['tent', 'seat', 'cliff'],
   },
 };
 
+function deepenPalette(palette: SkyPalette, depth: number): SkyPalette {
+  const { zenith, upperSky, lowerSky, horizon } = palette;
+  return {
+    ...palette,
+    upperSky: mixColors(upperSky, zenith, depth),
+    lowerSky: mixColors(lowerSky, upperSky, depth),
+    horizon: mixColors(horizon, lowerSky, depth),
+  };
+}
+
 /** `extent` widens the view around the same centre. */
 export function renderIcon(iconId: AppIconId, widthPixels: number, extent = 1): Sharp {
-  const { soundId, center, radius, moon, omittedNames = [] } = ICON_DESIGNS[iconId];
+  const { soundId, center, radius, depth, moon, omittedNames = [] } = ICON_DESIGNS[iconId];
   const layers = [{ soundId, volume: 1, intensity: 0.9 }];
   const environment = createEnvironment(layers, ICON_STAGE);
   const picture = composePicture(layers, ICON_STAGE, {
     ...environment,
+    palette: deepenPalette(environment.palette, depth),
     moon: environment.moon && { ...environment.moon, ...moon },
   });
   const sprites = picture.sprites.filter(

@@ -21,7 +21,8 @@ import { renderPicture } from './stillPicture';
 const SOUND_PIXELS = 300;
 const SCENE_WIDTH_PIXELS = 495;
 const MIX_PIXELS = 240;
-const THUMBNAIL_INTENSITY = 0.7;
+const THUMBNAIL_INTENSITY = 0.75;
+const RAIN_OUTLINE_WIDTH = 0.55;
 
 const PHONE_STAGE = createStage({ width: 390, height: 844 });
 /** A lower sky brings the moon and the campfire into one square. */
@@ -37,17 +38,20 @@ const SOUND_CROPS: Record<SoundId, readonly [x: number, y: number, radius: numbe
   gray: [220, 272, 135],
   green: [200, 275, 140],
   boxFan: [298, 432, 92],
-  rain: [215, 325, 105],
-  wind: [205, 320, 140],
-  ocean: [230, 395, 160],
-  fire: [205, 525, 85],
+  rain: [225, 305, 105],
+  wind: [205, 405, 168],
+  ocean: [240, 402, 155],
+  fire: [186, 520, 82],
   thunder: [222, 288, 125],
   birdsong: [265, 285, 120],
   crickets: [215, 490, 90],
   stream: [92, 452, 88],
   heartbeat: [212, 256, 115],
-  train: [240, 415, 88],
+  train: [236, 405, 92],
 };
+
+/** These sounds have features in both the sky and the foreground. */
+const LOW_SKY_SOUND_IDS: SoundId[] = ['ocean', 'wind'];
 
 const OCCLUDING_SLOTS: DepthSlot[] = [
   'ridges',
@@ -62,10 +66,28 @@ function createSoloMix(soundId: SoundId): Layer[] {
   return [{ soundId, volume: 1, intensity: THUMBNAIL_INTENSITY }];
 }
 
+/** Rain at its own width would vanish in a thumbnail, so its streaks are outlined too. */
+function thickenRain(picture: Picture): Picture {
+  const thicken = (sprite: PictureSprite): PictureSprite => ({
+    ...sprite,
+    draw: (random) =>
+      sprite
+        .draw(random)
+        .flatMap((shape) => [shape, { ...shape, strokeWidth: RAIN_OUTLINE_WIDTH }]),
+  });
+  const sprites = picture.sprites.map((sprite) =>
+    sprite.name.includes('Rain') ? thicken(sprite) : sprite,
+  );
+  return { ...picture, sprites };
+}
+
 function renderSound(soundId: SoundId): Sharp {
   const [x, y, radius] = SOUND_CROPS[soundId];
-  const picture = composePicture(createSoloMix(soundId), PHONE_STAGE);
-  return renderPicture(picture, {
+  const picture = composePicture(
+    createSoloMix(soundId),
+    LOW_SKY_SOUND_IDS.includes(soundId) ? MIX_STAGE : PHONE_STAGE,
+  );
+  return renderPicture(thickenRain(picture), {
     crop: createCenteredBox([x, y], radius),
     widthPixels: SOUND_PIXELS,
   });
@@ -75,28 +97,36 @@ function renderSound(soundId: SoundId): Sharp {
 function renderScene({ layers }: Scene): Sharp {
   const hasCamp = layers.some(({ soundId }) => soundId === 'fire');
   const picture = composePicture(layers, hasCamp ? MIX_STAGE : PHONE_STAGE);
-  const width = 390;
-  const crop = { x: 0, y: hasCamp ? 226 : 160, width, height: width * SCENE_ASPECT_RATIO };
+  const frame = hasCamp ? { x: 5, y: 232, width: 380 } : { x: 36, y: 166, width: 350 };
+  const crop = { ...frame, height: frame.width * SCENE_ASPECT_RATIO };
   const bottom = crop.y + crop.height;
-  const stops = createFadeStops(getBackdropColor(picture.environment.palette), [0, 0.6, 1, 1]);
+  const backdrop = getBackdropColor(picture.environment.palette);
   const shade = {
     path: traceRectangle(crop),
-    paint: createVerticalGradient(bottom - 130, bottom, stops),
+    paint: createVerticalGradient(
+      bottom - 115,
+      bottom,
+      createFadeStops(backdrop, [0, 0.55, 0.85, 1]),
+    ),
   };
-  return renderPicture(picture, {
+  const overlay = formatShapes([shade], 'shade');
+  return renderPicture(thickenRain(picture), {
     crop,
     widthPixels: SCENE_WIDTH_PIXELS,
-    overlay: formatShapes([shade], 'shade'),
-  });
+    overlay,
+  }).flatten({ background: backdrop });
 }
 
 /** Every part of a mix's thumbnail is drawn on the lake, so that the parts line up. */
 function composeMixPart(soundId: SoundId): Picture {
   const layers = createSoloMix(soundId);
-  return composePicture(layers, MIX_STAGE, {
-    ...createEnvironment(layers, MIX_STAGE),
-    isSea: false,
-  });
+  const environment = { ...createEnvironment(layers, MIX_STAGE), isSea: false };
+  const picture = thickenRain(composePicture(layers, MIX_STAGE, environment));
+  // Translucent swell takes on the colour of whichever backdrop lies under it.
+  const sprites = picture.sprites.map((sprite) =>
+    sprite.name.startsWith('swell') ? { ...sprite, opacityGain: 0.55 } : sprite,
+  );
+  return { ...picture, sprites };
 }
 
 function renderMixSprites(picture: Picture, sprites: PictureSprite[]): Sharp {

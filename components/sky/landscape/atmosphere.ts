@@ -123,9 +123,9 @@ export function createScrims({ stage, palette }: Environment): Sprite[] {
     draw: () => [
       drawGlow(
         [stage.left + stage.width / 2, stage.top + titleHeight * 0.4],
-        [stage.width * 0.42, titleHeight * 1.05],
+        [stage.width * 0.55, titleHeight * 1.05],
         palette.zenith,
-        0.9,
+        0.7,
       ),
     ],
   };

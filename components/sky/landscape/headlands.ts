@@ -1,6 +1,7 @@
 import {
   createColorStops,
   createFadeStops,
+  createShapeGradient,
   createVerticalGradient,
   mixColors,
 } from '@/components/sky/geometry/paint';
@@ -29,6 +30,8 @@ import { getLitColor, getTerrainColor } from './terrainColors';
 
 export const CLIFF_TOP_Y = 392;
 export const CLIFF_BASE_Y = 492;
+/** Farther from its edge than this, the cliff is wooded. */
+const ROCK_FACE_WIDTH = 130;
 const HILL_BASE_Y = HORIZON_Y + 4;
 
 /** The cliff's seaward edge, from the top down, as offsets from `cliffX`. */
@@ -57,7 +60,30 @@ function traceRockFace(random: Random, [x, y]: Point, width: number, height: num
   return tracePolygon(roughenPolyline(random, corners, 0.12, 2));
 }
 
-function drawCliff(random: Random, { stage, palette, isSea }: Environment): Shape[] {
+/** Two wooded spurs that run down to the water in front of the cliff. Only wide stages reach them. */
+function drawWoodedSlopes(random: Random, { stage, palette }: Environment): Shape[] {
+  const left = stage.left - 10;
+  return [0, 1].flatMap((index) => {
+    const right = stage.cliffX - ROCK_FACE_WIDTH * (0.65 + 0.45 * index);
+    if (right - left < 60) return [];
+    const getHeight = createProfile([
+      [0, 0],
+      [110, 58 - 26 * index],
+      [300, 74 - 30 * index],
+    ]);
+    const getY = (x: number): number => CLIFF_BASE_Y - 6 - getHeight(right - x);
+    const color = getTerrainColor(palette, 0.72 + 0.05 * index);
+    return {
+      path:
+        traceSilhouette(sampleProfile(left, right, 8, getY), CLIFF_BASE_Y) +
+        traceTreeLine(random, [left, right], getY, 24),
+      paint: createShapeGradient(createColorStops(color, mixColors(color, palette.horizon, 0.12))),
+    };
+  });
+}
+
+function drawCliff(random: Random, environment: Environment): Shape[] {
+  const { stage, palette, isSea } = environment;
   const { cliffX } = stage;
   const left = stage.left - 10;
   const edge = roughenPolyline(
@@ -98,12 +124,12 @@ function drawCliff(random: Random, { stage, palette, isSea }: Environment): Shap
     return traceRockFace(random, [cliffX + x - 1.5, y - 2], 9, Math.min(30, CLIFF_BASE_Y - y));
   });
   const drawInnerFaces = (opacity: number): Shape => ({
-    path: joinPaths((cliffX - left) / 13, () => {
+    path: joinPaths(ROCK_FACE_WIDTH / 13, () => {
       const y = random.drawUniform(CLIFF_TOP_Y + 5, CLIFF_BASE_Y - 26);
       const height = Math.min(random.drawUniform(18, 44), CLIFF_BASE_Y - y);
       return traceRockFace(
         random,
-        [random.drawUniform(left, cliffX - 14), y],
+        [cliffX - random.drawUniform(14, ROCK_FACE_WIDTH), y],
         random.drawUniform(4, 11),
         height,
       );
@@ -129,6 +155,7 @@ function drawCliff(random: Random, { stage, palette, isSea }: Environment): Shap
       ),
     },
     ...generateItems(2, (fraction) => drawInnerFaces(0.08 + 0.07 * fraction)),
+    ...drawWoodedSlopes(random, environment),
     { path: edgeFaces.join(''), paint: litPaint, opacity: 0.4 },
     { path: traceLevelLens([cliffX - 8, CLIFF_BASE_Y], 112, 0.9), paint: lit, opacity: 0.5 },
   ];

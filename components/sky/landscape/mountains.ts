@@ -41,13 +41,13 @@ type Peak = readonly [offsetFromValley: number, summitY: number, halfWidth: numb
 /** Back to front. Each has its own seed, so that it looks the same on every stage. */
 const PEAKS: Peak[] = [
   [-930, 300, 170, 21],
-  [-700, 284, 185, 22],
-  [-420, 296, 170, 23],
+  [-640, 306, 165, 22],
+  [-410, 276, 190, 23],
   [330, 288, 175, 24],
   [560, 306, 160, 25],
   [-810, 330, 130, 26],
-  [-560, 322, 140, 27],
-  [-310, 318, 135, 28],
+  [-505, 316, 130, 27],
+  [-318, 330, 120, 28],
   [450, 332, 120, 29],
   [215, 322, 125, 30],
   [-120, 280, 150, 4],
@@ -167,7 +167,12 @@ function drawDistantRange({ stage, palette }: Environment): Shape {
 /** Two ranges that part at the valley, lit on the faces that look toward it. */
 export function drawMountains(environment: Environment): Shape[] {
   const { stage, palette, isSea } = environment;
-  const visiblePeaks = PEAKS.filter(
+  const visiblePeaks = PEAKS.map(([offset, summitY, halfWidth, seed]): Peak => [
+    offset * stage.ridgeStretch,
+    summitY,
+    halfWidth * stage.ridgeStretch,
+    seed,
+  ]).filter(
     ([offset, , halfWidth]) =>
       stage.valleyX + offset + halfWidth > stage.left &&
       stage.valleyX + offset - halfWidth < stage.right,

@@ -104,7 +104,7 @@ function createFlyingBird({ stage, palette }: LayerContext, index: number): Spri
 
 /** The branch, then the two birds on it. They share its sway, and bob on their own. */
 function createBranch({ stage, palette, wind }: LayerContext): Sprite[] {
-  const root: Point = [stage.right, Math.max(getSkyY(stage, 214), stage.skyTop + 56)];
+  const root: Point = [stage.right, getSkyY(stage, 208)];
   const color = getTerrainColor(palette, 0.86);
   const common = {
     slot: 'foreground',

@@ -24,7 +24,7 @@ import { drawStars } from '@/components/sky/geometry/stars';
 import { createEmission, createShimmer, createSway } from '@/components/sky/motion/ambientMotions';
 import type { LayerContext } from '@/components/sky/picture/blend';
 import { RESOLUTION, type Sprite, type SpriteSet } from '@/components/sky/picture/sprite';
-import { createSkyBand, type Stage } from '@/components/sky/picture/stage';
+import { createSkyBand, scaleCount, type Stage } from '@/components/sky/picture/stage';
 import { interpolate } from '@/domain/math';
 import type { Random } from '@/dsp/primitives/random';
 
@@ -50,7 +50,7 @@ interface Band {
 }
 
 function createGalacticBand(stage: Stage): Band {
-  const start: Point = [stage.valleyX - 40 - stage.width * 0.14, BAND_BOTTOM_Y];
+  const start: Point = [stage.valleyX + 20 - stage.width * 0.29, BAND_BOTTOM_Y];
   const end: Point = [stage.right + 10, stage.top - 10];
   const angle = Math.atan2(end[1] - start[1], end[0] - start[0]);
   return {
@@ -63,7 +63,11 @@ function createGalacticBand(stage: Stage): Band {
   };
 }
 
-function drawGalaxy(random: Random, band: Band, { palette, intensity }: LayerContext): Shape[] {
+function drawGalaxy(
+  random: Random,
+  band: Band,
+  { stage, palette, intensity }: LayerContext,
+): Shape[] {
   const brightness = interpolate(0.7, 1.2, intensity);
   const drawClouds = (
     count: number,
@@ -73,7 +77,7 @@ function drawGalaxy(random: Random, band: Band, { palette, intensity }: LayerCon
     color: string,
     opacity: number,
   ): Shape[] =>
-    generateItems(count, (fraction) => {
+    generateItems(scaleCount(stage, count) * 0.5 + count * 0.5, (fraction) => {
       const size = radius * random.drawUniform(0.6, 1.3);
       const center = band.getPoint(0.06 + reach * fraction, spread * drawBellValue(random));
       const rotation = band.angleDegrees + random.drawUniform(-25, 25);

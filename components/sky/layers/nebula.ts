@@ -39,9 +39,9 @@ interface Nebula {
 }
 
 function createNebula({ stage, intensity }: LayerContext): Nebula {
-  const extent = interpolate(0.72, 1.12, intensity);
+  const extent = interpolate(0.72, 1.12, intensity) * (stage.width / REFERENCE_WIDTH) ** 0.15;
   const [x, y] = [stage.valleyX - 24, getSkyY(stage, 228)];
-  const radiusX = 175 * extent * Math.sqrt(stage.width / REFERENCE_WIDTH);
+  const radiusX = 175 * extent * (stage.width / REFERENCE_WIDTH) ** 0.2;
   const radiusY = 95 * extent * stage.skyScale;
   return {
     extent,

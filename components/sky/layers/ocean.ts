@@ -112,12 +112,7 @@ export function createOceanLayer(context: LayerContext): SpriteSet {
     shade: mixColors(palette.lowerSky, palette.horizon, 0.55),
   };
   const clouds = [
-    createCloudBank(
-      'leftCloud',
-      createCenteredBox([getStageX(stage, 0.16), 362], 140, 42),
-      colors,
-      20,
-    ),
+    createCloudBank('leftCloud', createCenteredBox([stage.cliffX - 40, 352], 140, 42), colors, 20),
     createCloudBank(
       'rightCloud',
       createCenteredBox([getStageX(stage, 0.88), 384], 115, 29),

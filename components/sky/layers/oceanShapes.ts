@@ -15,6 +15,7 @@ import {
 import { createNoise, drawBellValue, sampleProfile } from '@/components/sky/geometry/sampling';
 import type { Box, GradientStop, Point, Shape } from '@/components/sky/geometry/shape';
 import { getLitColor, getTerrainColor } from '@/components/sky/landscape/terrainColors';
+import { REFERENCE_WIDTH } from '@/components/sky/picture/stage';
 import { interpolate } from '@/domain/math';
 import type { SkyPalette } from '@/domain/skyPalette';
 import type { Random } from '@/dsp/primitives/random';
@@ -28,8 +29,11 @@ export interface Swell {
 }
 
 /** Peaked crests and wide troughs. The same `random` sequence gives the same crest. */
-function createCrest(random: Random, { baseY, amplitude, nearness }: Swell): (x: number) => number {
-  const wavelength = interpolate(30, 150, nearness);
+function createCrest(
+  random: Random,
+  { box, baseY, amplitude, nearness }: Swell,
+): (x: number) => number {
+  const wavelength = interpolate(30, 150, nearness) * Math.sqrt(box.width / REFERENCE_WIDTH);
   const getPhaseShift = createNoise(random, wavelength * 1.3);
   const getHeightGain = createNoise(random, wavelength * 0.9);
   const getChop = createNoise(random, wavelength / 9);

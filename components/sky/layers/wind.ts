@@ -192,6 +192,7 @@ function createTuft({ stage, palette, intensity }: LayerContext, index: number):
   const y = getShoreY(stage, x) + 12;
   const height = 46 + ((index * 17) % 24);
   const lean = interpolate(0.2, 0.6, intensity);
+  const spread = scaleCount(stage, 22) * 0.8;
   const tracePlume = (random: Random): string => {
     const rootX = x + random.drawUniform(-14, 14);
     const top = y - height * random.drawUniform(0.8, 1.1);
@@ -209,7 +210,7 @@ function createTuft({ stage, palette, intensity }: LayerContext, index: number):
     name: `tuft${index}`,
     slot: 'shore',
     order: 0.4,
-    box: createBox(x - 26, y - height * 1.15, x + 30 + height * (lean + 0.25), y),
+    box: createBox(x - spread - 4, y - height * 1.15, x + spread + 8 + height * (lean + 0.25), y),
     resolution: RESOLUTION.sharp,
     opacityGain: SOLID_GAIN,
     pivot: [x, y],
@@ -223,7 +224,7 @@ function createTuft({ stage, palette, intensity }: LayerContext, index: number):
       [
         joinPaths(24, () =>
           traceGrassBlade(
-            [x + 22 * drawBellValue(random), y],
+            [x + spread * drawBellValue(random), y],
             height * random.drawUniform(0.45, 0.9),
             lean + random.drawUniform(-0.3, 0.3),
           ),

@@ -25,6 +25,8 @@ export interface ClockInput {
   nowSeconds: number;
   frameSeconds: number;
   isPlaying: boolean;
+  /** False while paused, and for a sky with no sound behind it. Its trains then run unheard. */
+  isFollowingSound: boolean;
   cues: readonly Cue[];
 }
 
@@ -58,10 +60,10 @@ function approachTarget(value: number, target: number, timeConstants: number): n
 /** The train reaches mid-viaduct when it is loudest, and the far tunnel as its sound ends. */
 function getTargetTrainSpeed(
   progress: number,
-  { cues, nowSeconds, isPlaying }: ClockInput,
+  { cues, nowSeconds, isFollowingSound }: ClockInput,
 ): number {
   'worklet';
-  if (!isPlaying) return IDLE_TRAIN_SPEED;
+  if (!isFollowingSound) return IDLE_TRAIN_SPEED;
   for (const cue of cues) {
     const age = nowSeconds - cue.onsetSeconds;
     if (cue.kind !== 'trainPass' || age < 0 || age >= cue.durationSeconds) continue;

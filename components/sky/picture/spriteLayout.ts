@@ -48,6 +48,7 @@ export function computeSpriteLayout(sprite: Sprite, stage: Stage): SpriteLayout 
 export function getPoseStyle(
   layout: SpriteLayout,
   pose: Pose,
+  layerOpacity: number,
 ): { opacity: number; transform: Transform[] } {
   'worklet';
   const { pivotX, pivotY, pointsPerUnit } = layout;
@@ -58,7 +59,7 @@ export function getPoseStyle(
   const correctionX = pivotX - (scaledX * Math.cos(angle) - scaledY * Math.sin(angle));
   const correctionY = pivotY - (scaledX * Math.sin(angle) + scaledY * Math.cos(angle));
   return {
-    opacity: pose.opacity,
+    opacity: pose.opacity * layerOpacity,
     transform: [
       { translateX: pose.x * pointsPerUnit + correctionX },
       { translateY: pose.y * pointsPerUnit + correctionY },

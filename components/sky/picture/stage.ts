@@ -32,6 +32,8 @@ export interface Stage {
   skyTop: number;
   /** The size of the open sky relative to the reference phone's. */
   skyScale: number;
+  /** Widens the mountains on a wide stage. */
+  ridgeStretch: number;
   cliffX: number;
   valleyX: number;
   hillX: number;
@@ -48,29 +50,43 @@ interface Framing {
   headerHeight: number;
 }
 
-const PORTRAIT_CONTROLS_HEIGHT = 240;
-const LANDSCAPE_CONTROLS_HEIGHT = 104;
-const MAX_BANNER_WIDTH = 540;
+const MAX_BANNER_WIDTH = 564;
 const MIN_TABLET_HEIGHT = 600;
+/** World height from the highest features of a low sky down to GROUND_Y. */
+const COMPACT_PICTURE_HEIGHT = 440;
 
-function chooseFraming({ width, height }: Size): Framing {
-  if (height > width || height >= MIN_TABLET_HEIGHT) {
-    const controlsHeight = Math.min(PORTRAIT_CONTROLS_HEIGHT, height * 0.42);
-    const pictureHeight = height - controlsHeight;
-    const titleHeight = Math.min(130, height * 0.19);
-    const headerHeight = titleHeight + 10;
-    const fittedScale = (pictureHeight - headerHeight) / (GROUND_Y - REFERENCE_SKY_TOP);
-    // A short screen gives up sky before it shrinks the landscape.
-    const minScale = Math.min(0.62, pictureHeight / 520);
-    const scale = Math.min(width / REFERENCE_WIDTH, Math.max(fittedScale, minScale));
-    return { scale, controlsHeight, titleHeight, headerHeight };
-  }
-  if (width <= MAX_BANNER_WIDTH) {
-    return { scale: height / 440, controlsHeight: 0, titleHeight: 0, headerHeight: 6 };
-  }
-  const controlsHeight = Math.min(LANDSCAPE_CONTROLS_HEIGHT, height * 0.3);
-  const scale = (height - controlsHeight) / 450;
+/** Portrait, and tablets either way up: the name above the picture and the controls below it. */
+function frameStacked({ width, height }: Size): Framing {
+  const controlsHeight = clamp(height * 0.3, Math.min(222, height * 0.42), 250);
+  const pictureHeight = height - controlsHeight;
+  const titleHeight = Math.min(130, height * 0.17);
+  const headerHeight = titleHeight + 10;
+  // A short or wide screen gives up sky before it shrinks the landscape.
+  const skyTop = width > height || height < 700 ? 230 : REFERENCE_SKY_TOP + 10;
+  const scale = Math.min(
+    width / REFERENCE_WIDTH,
+    (pictureHeight - headerHeight) / (GROUND_Y - skyTop),
+  );
+  return { scale, controlsHeight, titleHeight, headerHeight };
+}
+
+/** A phone on its side: one row of controls, and the sky's features beside the name. */
+function frameLandscape({ height }: Size): Framing {
+  const controlsHeight = Math.min(112, height * 0.3);
+  const scale = (height - controlsHeight) / COMPACT_PICTURE_HEIGHT;
   return { scale, controlsHeight, titleHeight: height * 0.2, headerHeight: 14 };
+}
+
+/** A picture with nothing over it. A very low one loses some of its lake and some of its sky. */
+function frameBanner({ width, height }: Size): Framing {
+  const scale = Math.max(height / COMPACT_PICTURE_HEIGHT, width / 900);
+  const croppedHeight = COMPACT_PICTURE_HEIGHT * scale - height;
+  return { scale, controlsHeight: -0.6 * croppedHeight, titleHeight: 0, headerHeight: 6 };
+}
+
+function chooseFraming(size: Size): Framing {
+  if (size.height > size.width || size.height >= MIN_TABLET_HEIGHT) return frameStacked(size);
+  return size.width <= MAX_BANNER_WIDTH ? frameBanner(size) : frameLandscape(size);
 }
 
 export function createStage(size: Size): Stage {
@@ -92,11 +108,12 @@ export function createStage(size: Size): Stage {
     titleBottom: top + titleHeight / scale,
     skyTop,
     skyScale: clamp((SKYLINE_Y - skyTop) / (SKYLINE_Y - REFERENCE_SKY_TOP), 0.55, 1.25),
-    cliffX: getLandmarkX(0.29, 0.36),
-    valleyX: getLandmarkX(0.595, 0.69),
-    hillX: getLandmarkX(0.76, 0.76),
-    islandX: getLandmarkX(0.79, 0.85),
-    campX: getLandmarkX(0.47, 0.2),
+    ridgeStretch: interpolate(1, 1.4, wideness),
+    cliffX: getLandmarkX(0.29, 0.27),
+    valleyX: getLandmarkX(0.595, 0.75),
+    hillX: getLandmarkX(0.76, 0.8),
+    islandX: getLandmarkX(0.79, 0.86),
+    campX: getLandmarkX(0.47, 0.48),
   };
 }
 

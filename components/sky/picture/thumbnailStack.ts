@@ -17,12 +17,9 @@ export interface ThumbnailImage {
 }
 
 /** Back to front. */
-const FEATURE_ORDER: SoundId[] = [
-  'white',
-  'pink',
-  'green',
+const FEATURES_BEHIND_MOON: SoundId[] = ['white', 'pink', 'green', 'heartbeat'];
+const FEATURES_BEFORE_MOON: SoundId[] = [
   'brown',
-  'heartbeat',
   'thunder',
   'train',
   'ocean',
@@ -66,12 +63,15 @@ export function stackThumbnailImages(layers: readonly Layer[]): ThumbnailImage[]
     .sort((first, second) => second.volume - first.volume)
     .slice(0, MAX_FEATURE_COUNT)
     .map(({ soundId }) => soundId);
+  const stackFeatures = (soundIds: SoundId[]): ThumbnailImage[] =>
+    soundIds
+      .filter((soundId) => loudestSoundIds.includes(soundId))
+      .map((soundId) => createImage('features', soundId));
   const moonSoundId = chooseMoonSound(layers);
   return [
     ...stackBackdrops(audibleLayers),
+    ...stackFeatures(FEATURES_BEHIND_MOON),
     ...(moonSoundId ? [createImage('moon', moonSoundId)] : []),
-    ...FEATURE_ORDER.filter((soundId) => loudestSoundIds.includes(soundId)).map((soundId) =>
-      createImage('features', soundId),
-    ),
+    ...stackFeatures(FEATURES_BEFORE_MOON),
   ];
 }

@@ -13,10 +13,9 @@ import { openProSheet } from '@/hooks/useProNavigation';
 import { useControllers } from '@/hooks/useRuntime';
 
 import { LayerRow } from './LayerRow';
+import { MIXER_MAX_HEIGHT_FRACTION } from './mixerHeight';
 import { SaveMixDialog } from './SaveMixDialog';
 
-/** The rest of the screen shows the sky, which responds to the sliders. */
-const MAX_HEIGHT_FRACTION = 0.74;
 const CONFIRMATION_DURATION_MS = 4000;
 
 export function MixerSheet(): ReactElement {
@@ -67,7 +66,7 @@ export function MixerSheet(): ReactElement {
       subtitle={
         hasSeveralLayers ? t('mixer.layerCount', { count: soundIds.length }) : t('mixer.oneLayer')
       }
-      maxHeightFraction={MAX_HEIGHT_FRACTION}
+      maxHeightFraction={MIXER_MAX_HEIGHT_FRACTION}
       isScrimClear
       footer={footer}
     >

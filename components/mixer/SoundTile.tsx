@@ -5,11 +5,15 @@ import { type StyleProp, StyleSheet, type ViewStyle } from 'react-native';
 import { SoundThumbnail } from '@/components/sky/Thumbnails';
 import { Text } from '@/components/ui/Text';
 import { Touchable } from '@/components/ui/Touchable';
+import { useLayout } from '@/components/ui/useLayout';
 import type { SoundId } from '@/domain/sound';
 import { colors, radii, spacing } from '@/theme';
 
 import { PictureFrame } from '@/components/player/PictureFrame';
 import { TileBadge } from '@/components/player/TileBadge';
+
+/** On a tall phone the tiles grow to use the sheet's height. */
+const TALL_ASPECT_RATIO = 0.88;
 
 interface SoundTileProps {
   soundId: SoundId;
@@ -30,6 +34,8 @@ export function SoundTile({
   style,
 }: SoundTileProps): ReactElement {
   const { t } = useTranslation();
+  const { width, height } = useLayout();
+  const isTall = height >= 2 * width;
   const name = t(`sounds.${soundId}.name`);
   const inactiveRingColor = isOffered ? colors.warm : undefined;
   return (
@@ -43,7 +49,7 @@ export function SoundTile({
       <PictureFrame
         radius={radii.sm + 2}
         ringColor={isActive ? colors.selection : inactiveRingColor}
-        style={styles.frame}
+        style={[styles.frame, { aspectRatio: isTall ? TALL_ASPECT_RATIO : 1 }]}
       >
         <SoundThumbnail soundId={soundId} style={StyleSheet.absoluteFill} />
         {(isActive || isLocked) && (
@@ -64,6 +70,6 @@ export function SoundTile({
 
 const styles = StyleSheet.create({
   tile: { gap: spacing.sm, paddingHorizontal: spacing.xs + 1 },
-  frame: { width: '100%', aspectRatio: 1 },
+  frame: { width: '100%' },
   name: { marginHorizontal: -spacing.xs },
 });

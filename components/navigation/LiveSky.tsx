@@ -2,7 +2,9 @@ import { memo, type ReactElement, useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import Animated, { Easing, useAnimatedStyle, withTiming } from 'react-native-reanimated';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
+import { estimateMixerHeight } from '@/components/mixer/mixerHeight';
 import { Sky } from '@/components/sky/Sky';
 import { useLayout } from '@/components/ui/useLayout';
 import { applyBirdsong } from '@/domain/dawnRise';
@@ -13,11 +15,10 @@ import { useAppStore, useControllers } from '@/hooks/useRuntime';
 import { listSoundNames } from '@/i18n/names';
 import { durationsMs } from '@/theme';
 
-/** The Mixer grows by one row for each layer, and the sky pans up by about as much. */
-const PAN_POINTS_PER_LAYER = 110;
-/** These sounds appear on the near shore, so their picture must pan further to stay in view. */
+/** The foot of the picture that lies behind Now's controls, and so may lie behind the Mixer. */
+const GROUND_HEIGHT = 240;
+/** These sounds appear on the near shore. Without one, the sky matters more and pans less. */
 const SHORE_SOUND_IDS: SoundId[] = ['fire', 'crickets', 'stream'];
-const MAX_SHORE_PAN_FRACTION = 0.39;
 const MAX_SKY_PAN_FRACTION = 0.22;
 const PAN_TIMING = { duration: durationsMs.slow, easing: Easing.out(Easing.cubic) };
 
@@ -29,9 +30,14 @@ interface LiveSkyProps {
 }
 
 function getPanDistance(layers: Layer[], screenHeight: number): number {
+  const shoreDistance = Math.max(
+    0,
+    estimateMixerHeight(layers.length, screenHeight) - GROUND_HEIGHT,
+  );
   const hasShoreSound = layers.some(({ soundId }) => SHORE_SOUND_IDS.includes(soundId));
-  const maxFraction = hasShoreSound ? MAX_SHORE_PAN_FRACTION : MAX_SKY_PAN_FRACTION;
-  return Math.min(layers.length * PAN_POINTS_PER_LAYER, screenHeight * maxFraction);
+  return hasShoreSound
+    ? shoreDistance
+    : Math.min(shoreDistance, screenHeight * MAX_SKY_PAN_FRACTION);
 }
 
 /** The sky of whatever is loaded into the player. */
@@ -43,6 +49,7 @@ export const LiveSky = memo(function LiveSky({
   const { t } = useTranslation();
   const { output } = useControllers();
   const { height, isPhoneLandscape } = useLayout();
+  const insets = useSafeAreaInsets();
   const selectedLayers = useActiveSelection().layers;
   const birdsong = useAppStore('wake', (wake) => wake.birdsong);
   const layers = useMemo(() => applyBirdsong(selectedLayers, birdsong), [selectedLayers, birdsong]);
@@ -56,7 +63,7 @@ export const LiveSky = memo(function LiveSky({
   }));
 
   return (
-    <Animated.View style={[StyleSheet.absoluteFill, panStyle]}>
+    <Animated.View style={[StyleSheet.absoluteFill, { bottom: insets.bottom }, panStyle]}>
       <Sky
         layers={layers}
         isPlaying={isPlaying}

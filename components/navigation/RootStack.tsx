@@ -9,7 +9,6 @@ import { useProSheetAfterPreview } from '@/hooks/useProNavigation';
 import { useWakeNavigation } from '@/hooks/useWakeNavigation';
 import { colors, durationsMs } from '@/theme';
 
-import { SHEET_ROUTES } from './sheetRoutes';
 import { StackScene } from './StackScene';
 
 const NAVIGATION_THEME = {
@@ -17,6 +16,7 @@ const NAVIGATION_THEME = {
   colors: { ...DarkTheme.colors, background: colors.transparent },
 };
 
+const SHEET_ROUTES = ['mixer', 'add-sound', 'timer', 'pro', 'language'];
 const SHEET_OPTIONS = {
   presentation: 'transparentModal',
   animation: 'fade',

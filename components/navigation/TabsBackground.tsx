@@ -9,8 +9,8 @@ import { colors, durationsMs } from '@/theme';
 
 import { LiveSky } from './LiveSky';
 
-/** With any other route on top, little or none of the sky is in view. */
-const ROUTES_SHOWING_SKY = ['(tabs)', 'mixer', 'add-sound', 'timer'];
+/** These sheets open over the bare sky. Any other route leaves little or none of it in view. */
+const SKY_SHEET_ROUTES = ['mixer', 'add-sound', 'timer'];
 const FADE_STYLE = {
   transitionProperty: 'opacity',
   transitionDuration: durationsMs.quick,
@@ -21,23 +21,26 @@ interface TabsBackgroundProps {
   children: ReactNode;
 }
 
-/** One sky that persists behind the tabs. Lists cover it; the Mixer clears everything off it. */
+/** One sky that persists behind the tabs. Lists cover it; some sheets clear the tabs off it. */
 export function TabsBackground({ tabName, children }: TabsBackgroundProps): ReactElement {
   const [topRouteName = '(tabs)'] = useSegments();
   const isMixerOpen = useAppStore('player', (player) => player.isMixerOpen);
   const hasMixes = useAppStore('library', ({ mixes }) => mixes.length > 0);
-  const isSkyUncovered = isMixerOpen || tabName === 'index' || (tabName === 'mixes' && !hasMixes);
+  const areTabsHidden = isMixerOpen || SKY_SHEET_ROUTES.includes(topRouteName);
+  const isSkyUncovered = areTabsHidden || tabName === 'index' || (tabName === 'mixes' && !hasMixes);
   return (
     <View style={styles.root}>
       <LiveSky
-        isInView={isSkyUncovered && ROUTES_SHOWING_SKY.includes(topRouteName)}
+        isInView={
+          topRouteName === '(tabs)' ? isSkyUncovered : SKY_SHEET_ROUTES.includes(topRouteName)
+        }
         isDescribed={tabName === 'index'}
         isPanned={isMixerOpen}
       />
       <Animated.View style={[styles.cover, FADE_STYLE, { opacity: isSkyUncovered ? 0 : 1 }]}>
         <Backdrop />
       </Animated.View>
-      <Animated.View style={[styles.content, FADE_STYLE, { opacity: isMixerOpen ? 0 : 1 }]}>
+      <Animated.View style={[styles.content, FADE_STYLE, { opacity: areTabsHidden ? 0 : 1 }]}>
         {children}
       </Animated.View>
     </View>

@@ -12,8 +12,11 @@ import type { Scene } from '@/domain/sound';
 import { getSceneName, listSoundNames } from '@/i18n/names';
 import { applyOpacity, colors, radii, spacing } from '@/theme';
 
-const HEIGHT_RATIO = 1.24;
-const SCRIM_COLOR = applyOpacity(colors.ground, 0.72);
+import { listShortSoundNames } from './shortSoundNames';
+
+const HEIGHT_RATIO = 1.28;
+const MAX_PICTURE_HEIGHT = 240;
+const SCRIM_COLOR = applyOpacity(colors.ground, 0.66);
 
 interface SceneCardProps {
   scene: Scene;
@@ -32,8 +35,7 @@ export const SceneCard = memo(function SceneCard({
 }: SceneCardProps): ReactElement {
   const { t } = useTranslation();
   const name = getSceneName(t, scene);
-  const soundNames = listSoundNames(t, scene.layers);
-  const label = `${name}, ${soundNames}`;
+  const label = `${name}, ${listSoundNames(t, scene.layers)}`;
   return (
     <Touchable
       aria-label={isLocked ? t('player.lockedLabel', { name: label }) : label}
@@ -45,7 +47,7 @@ export const SceneCard = memo(function SceneCard({
       <PictureFrame
         radius={radii.md}
         ringColor={isCurrent ? colors.selection : undefined}
-        style={[styles.frame, { minHeight: Math.min(width * HEIGHT_RATIO, 240) }]}
+        style={[styles.frame, { minHeight: Math.min(width * HEIGHT_RATIO, MAX_PICTURE_HEIGHT) }]}
       >
         <SceneThumbnail sceneId={scene.id} style={StyleSheet.absoluteFill} />
         <View style={styles.spacer} />
@@ -56,7 +58,7 @@ export const SceneCard = memo(function SceneCard({
         <View style={styles.caption}>
           <Text preset="label">{name}</Text>
           <Text preset="caption" color={colors.textOnSky}>
-            {soundNames}
+            {listShortSoundNames(t, scene.layers)}
           </Text>
         </View>
         {(isLocked || isCurrent) && (
@@ -70,7 +72,7 @@ export const SceneCard = memo(function SceneCard({
 const styles = StyleSheet.create({
   frame: { flexGrow: 1 },
   spacer: { flexGrow: 1, minHeight: spacing.xxxl },
-  fade: { height: 40 },
+  fade: { height: 28 },
   caption: {
     paddingHorizontal: spacing.md + 2,
     paddingBottom: spacing.md,

@@ -35,7 +35,7 @@ export function ScenesScreen(): ReactElement {
   useScrollToTop(listRef);
 
   const columnCount = Math.max(1, Math.round(contentWidth / (PREFERRED_CARD_WIDTH * fontScale)));
-  const cardWidth = (contentWidth - CARD_GAP * (columnCount - 1)) / columnCount;
+  const cardWidth = Math.floor((contentWidth - CARD_GAP * (columnCount - 1)) / columnCount);
   const playScene = useCallback(
     ({ id, layers }: Scene) => playSelection({ layers, sourceId: id }),
     [playSelection],
@@ -56,7 +56,7 @@ export function ScenesScreen(): ReactElement {
           <View style={styles.header}>
             <TabTitle title={t('tabs.scenes')} />
             <CategoryChips category={category} onChange={setCategory} />
-            <SingleSounds category={category} />
+            <SingleSounds category={category} columnWidth={cardWidth} columnGap={CARD_GAP} />
             <SectionLabel label={t('scenes.readyMade')} />
           </View>
         }

@@ -12,7 +12,18 @@ import { spacing } from '@/theme';
 
 import { SoundPill } from './SoundPill';
 
-export function SingleSounds({ category }: { category: Category }): ReactElement {
+interface SingleSoundsProps {
+  category: Category;
+  /** With `columnGap`, lines the pills up with the scene cards. */
+  columnWidth: number;
+  columnGap: number;
+}
+
+export function SingleSounds({
+  category,
+  columnWidth,
+  columnGap,
+}: SingleSoundsProps): ReactElement {
   const { t } = useTranslation();
   const { playSelection } = usePlayActions();
   const activeIds = useActiveSoundIds();
@@ -20,11 +31,12 @@ export function SingleSounds({ category }: { category: Category }): ReactElement
   return (
     <>
       <SectionLabel label={t('scenes.singleSounds')} />
-      <View style={styles.pills}>
+      <View style={[styles.pills, { columnGap }]}>
         {SOUNDS.filter((sound) => sound.category === category).map(({ id, isPro }) => (
           <SoundPill
             key={id}
             soundId={id}
+            width={columnWidth}
             isCurrent={activeIds.length === 1 && activeIds[0] === id}
             isLocked={isPro && !isUnlocked}
             onPress={() => playSelection({ layers: [createLayer(id)], sourceId: null })}
@@ -36,5 +48,5 @@ export function SingleSounds({ category }: { category: Category }): ReactElement
 }
 
 const styles = StyleSheet.create({
-  pills: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm },
+  pills: { flexDirection: 'row', flexWrap: 'wrap', rowGap: spacing.sm },
 });

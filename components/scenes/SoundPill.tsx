@@ -3,25 +3,33 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
 import { PictureFrame } from '@/components/player/PictureFrame';
+import { TileBadge } from '@/components/player/TileBadge';
 import { SoundThumbnail } from '@/components/sky/Thumbnails';
-import { Icon } from '@/components/ui/Icon';
 import { Text } from '@/components/ui/Text';
 import { Touchable } from '@/components/ui/Touchable';
 import type { SoundId } from '@/domain/sound';
 import { colors, radii, spacing } from '@/theme';
 
 const THUMBNAIL_SIZE = 40;
+const BADGE_SIZE = 22;
 const PADDING = 5;
 
 interface SoundPillProps {
   soundId: SoundId;
+  width: number;
   isCurrent: boolean;
   isLocked: boolean;
   onPress: () => void;
 }
 
 /** Plays one sound alone. */
-export function SoundPill({ soundId, isCurrent, isLocked, onPress }: SoundPillProps): ReactElement {
+export function SoundPill({
+  soundId,
+  width,
+  isCurrent,
+  isLocked,
+  onPress,
+}: SoundPillProps): ReactElement {
   const { t } = useTranslation();
   const name = t(`sounds.${soundId}.name`);
   return (
@@ -30,30 +38,32 @@ export function SoundPill({ soundId, isCurrent, isLocked, onPress }: SoundPillPr
       accessibilityHint={isLocked ? t('player.previewHint') : undefined}
       accessibilityState={{ selected: isCurrent }}
       onPress={onPress}
-      style={[styles.pill, isCurrent && styles.current]}
+      style={[styles.pill, { width }, isCurrent && styles.current]}
     >
       <PictureFrame radius={radii.sm - PADDING} style={styles.thumbnail}>
         <SoundThumbnail soundId={soundId} style={StyleSheet.absoluteFill} />
+        {(isLocked || isCurrent) && (
+          <TileBadge
+            kind={isLocked ? 'locked' : 'playing'}
+            size={BADGE_SIZE}
+            inset={(THUMBNAIL_SIZE - BADGE_SIZE) / 2}
+          />
+        )}
       </PictureFrame>
       <Text preset="label" style={styles.name}>
         {name}
       </Text>
-      {isLocked && <Icon name="lock-closed" size={14} color={colors.warm} />}
-      {isCurrent && !isLocked && <Icon name="volume-medium" size={16} color={colors.selection} />}
     </Touchable>
   );
 }
 
 const styles = StyleSheet.create({
   pill: {
-    flexGrow: 1,
-    minWidth: '40%',
-    maxWidth: '100%',
     flexDirection: 'row',
     alignItems: 'center',
     gap: spacing.sm,
     padding: PADDING,
-    paddingEnd: spacing.md,
+    paddingEnd: spacing.xs,
     borderRadius: radii.sm,
     borderWidth: 1,
     borderColor: colors.border,
@@ -61,5 +71,5 @@ const styles = StyleSheet.create({
   },
   current: { borderColor: colors.selection, backgroundColor: colors.selectionTint },
   thumbnail: { width: THUMBNAIL_SIZE, height: THUMBNAIL_SIZE },
-  name: { flexGrow: 1, flexShrink: 1 },
+  name: { flex: 1 },
 });

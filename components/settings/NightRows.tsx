@@ -10,12 +10,13 @@ import { useNextWakeMs } from '@/hooks/useNextWakeMs';
 import { openProFeature } from '@/hooks/useProNavigation';
 import { useAppStore } from '@/hooks/useRuntime';
 
-/** Without Pro, a Dawn that is still scheduled and a cap that is still enforced stay reachable. */
+/** Without Pro, a Dawn that is still switched on and a cap that is still enforced stay reachable. */
 export function NightRows(): ReactElement {
   const { t } = useTranslation();
   const { formatPercent, formatTime } = useFormatters();
   const isUnlocked = useIsUnlocked();
   const wakeMs = useNextWakeMs();
+  const isDawnEnabled = useAppStore('dawn', (dawn) => dawn.enabled);
   const volumeCap = useAppStore('nursery', (nursery) => nursery.volumeCap);
   const hasCap = volumeCap < VOLUME_CAP_RANGE.maximum;
   const dawnOffText = isUnlocked ? t('common.off') : undefined;
@@ -26,7 +27,7 @@ export function NightRows(): ReactElement {
         label={t('settings.dawn')}
         value={wakeMs === null ? dawnOffText : formatTime(wakeMs)}
         hasProBadge={!isUnlocked}
-        onPress={() => openProFeature('/dawn', isUnlocked || wakeMs !== null)}
+        onPress={() => openProFeature('/dawn', isUnlocked || isDawnEnabled)}
       />
       <LinkRow
         icon="happy-outline"

@@ -35,7 +35,7 @@ interface SwitchRowProps extends RowContentProps {
 /** A row that only informs. */
 export function InfoRow(props: RowContentProps): ReactElement {
   return (
-    <View accessible style={styles.row}>
+    <View accessible style={[styles.row, styles.infoRow]}>
       <RowContent {...props} />
     </View>
   );
@@ -112,6 +112,7 @@ const styles = StyleSheet.create({
     gap: spacing.md,
     paddingVertical: spacing.md,
   },
+  infoRow: { alignItems: 'flex-start', paddingVertical: spacing.lg },
   text: { flex: 1, gap: spacing.xxs },
   firstLine: {
     flexDirection: 'row',

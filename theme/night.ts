@@ -24,7 +24,7 @@ export interface BedsideTheme {
 /** Red is shown all night, so it is nearly as dark as the plain clock. */
 export const bedsideThemes: Record<ScheduleColour | 'plain', BedsideTheme> = {
   plain: { background: palette.black, content: '#f5b896' },
-  red: { background: '#330504', content: '#ff8f7d' },
+  red: { background: '#290403', content: '#ff8f7d' },
   yellow: { background: '#6b4e06', content: '#fff0b8' },
   green: { background: '#12583a', content: '#c4ffdc' },
 };

@@ -1,5 +1,4 @@
 import { NavigationBar } from 'expo-navigation-bar';
-import { useIsFocused } from 'expo-router';
 import { StatusBar } from 'expo-status-bar';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -25,10 +24,10 @@ import { useBedsideMode } from './useBedsideMode';
 
 const MIN_CONTENT_OPACITY = 0.45;
 const STRIP_WIDTH = { landscape: 340, portrait: 460 };
-/** The widest time, with its seconds and its period, is this many font sizes wide. */
-const CLOCK_WIDTH_EM = 3.1;
+/** The width of the widest time, with its period, in font sizes. */
+const CLOCK_WIDTH_EM = { withSeconds: 3.5, withoutSeconds: 3.15 };
 const MAX_CLOCK_HEIGHT_FRACTION = 0.42;
-const PORTRAIT_TOP_FRACTION = 0.08;
+const PORTRAIT_TOP_FRACTION = 0.04;
 
 function getContentOpacity(brightness: number): number {
   const { minimum, maximum } = BRIGHTNESS_RANGE;
@@ -40,10 +39,10 @@ export function BedsideScreen(): ReactElement {
   const { t } = useTranslation();
   const { width, height, isShort, isPhoneLandscape } = useLayout();
   const insets = useSafeAreaInsets();
-  const isFocused = useIsFocused();
   const { bedside } = useControllers();
   const strip = useAutoHide();
   const opacity = useAppStore('bedside', ({ brightness }) => getContentOpacity(brightness));
+  const showSeconds = useAppStore('bedside', (settings) => settings.showSeconds);
   const schedule = useAppStore('nursery', (nursery) => nursery.schedule);
   const scheduleColour = getActiveEntry(schedule, useNowMs(MINUTE_MS))?.colour;
   const theme = bedsideThemes[scheduleColour ?? 'plain'];
@@ -52,11 +51,11 @@ export function BedsideScreen(): ReactElement {
   const isStripBeside = isPhoneLandscape && strip.isVisible;
   const stripWidth = Math.min(STRIP_WIDTH.landscape, width / 2);
   const clockWidth = width - 2 * sidePadding - (isStripBeside ? stripWidth : 0);
-  const fontSize = Math.min(clockWidth / CLOCK_WIDTH_EM, height * MAX_CLOCK_HEIGHT_FRACTION);
+  const clockWidthEm = CLOCK_WIDTH_EM[showSeconds ? 'withSeconds' : 'withoutSeconds'];
+  const fontSize = Math.min(clockWidth / clockWidthEm, height * MAX_CLOCK_HEIGHT_FRACTION);
 
   return (
     <View
-      inert={!isFocused}
       onAccessibilityEscape={bedside.exitBedside}
       style={[styles.root, { backgroundColor: theme.background }]}
     >

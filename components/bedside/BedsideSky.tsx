@@ -3,9 +3,7 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import Animated from 'react-native-reanimated';
 
-import { Sky } from '@/components/sky/Sky';
-import { useActiveSelection } from '@/hooks/useActiveSelection';
-import { useAppStore, useControllers } from '@/hooks/useRuntime';
+import { LiveSky } from '@/components/navigation/LiveSky';
 
 const SKY_OPACITY = 0.2;
 const COLOR_CHANGE_MS = 3000;
@@ -15,19 +13,10 @@ const COLOR_CHANGE_MS = 3000;
  * a translucent sky, without compositing its layers offscreen.
  */
 export function BedsideSky({ background }: { background: string }): ReactElement {
-  const { output } = useControllers();
-  const { layers } = useActiveSelection();
   const isFocused = useIsFocused();
-  const isForeground = useAppStore('device', (device) => device.isForeground);
-  const isPlaying = useAppStore('player', (player) => player.status === 'playing');
   return (
     <View style={styles.root}>
-      <Sky
-        layers={layers}
-        isPlaying={isPlaying}
-        isVisible={isFocused && isForeground}
-        subscribeToSoundEvents={output.subscribeToSoundEvents}
-      />
+      <LiveSky isInView={isFocused} isDescribed={false} isPanned={false} />
       <Animated.View
         testID="bedside-background"
         style={[

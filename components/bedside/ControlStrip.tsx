@@ -7,6 +7,8 @@ import { IconButton } from '@/components/ui/IconButton';
 import { Text } from '@/components/ui/Text';
 import { Touchable } from '@/components/ui/Touchable';
 import { useLayout } from '@/components/ui/useLayout';
+import { useIsPlaying } from '@/hooks/useActiveMix';
+import { usePlayActions } from '@/hooks/usePlayActions';
 import { useAppStore, useControllers } from '@/hooks/useRuntime';
 import { applyOpacity, radii, sizes, spacing } from '@/theme';
 import type { BedsideTheme } from '@/theme/night';
@@ -20,33 +22,32 @@ const SECONDS_GLYPH = ':00';
 
 interface ControlStripProps {
   theme: BedsideTheme;
-  /** Called on each use of a control, to keep the strip visible. */
+  /** Called on each touch, to keep the strip visible. */
   onInteraction: () => void;
 }
 
 export function ControlStrip({ theme, onInteraction }: ControlStripProps): ReactElement {
   const { t } = useTranslation();
   const { isLargeText } = useLayout();
-  const { playback, bedside } = useControllers();
-  const isPlaying = useAppStore('player', (player) => player.status === 'playing');
+  const { bedside } = useControllers();
+  const { togglePlayback } = usePlayActions();
+  const isPlaying = useIsPlaying();
   const showSeconds = useAppStore('bedside', (settings) => settings.showSeconds);
   const color = theme.content;
   const outline = { borderColor: applyOpacity(color, 0.2) };
   const fill = { backgroundColor: applyOpacity(color, 0.18) };
 
-  function togglePlayback(): void {
+  function observeTouchStart(): boolean {
     onInteraction();
-    if (isPlaying) playback.pause();
-    else playback.play();
-  }
-
-  function toggleSeconds(): void {
-    onInteraction();
-    bedside.setShowSeconds(!showSeconds);
+    return false;
   }
 
   return (
-    <View style={[styles.strip, outline, { backgroundColor: applyOpacity(theme.background, 0.8) }]}>
+    <View
+      onStartShouldSetResponderCapture={observeTouchStart}
+      onTouchMove={onInteraction}
+      style={[styles.strip, outline, { backgroundColor: applyOpacity(theme.background, 0.8) }]}
+    >
       {isLargeText && (
         <View style={styles.row}>
           <PlaybackSummary color={color} />
@@ -75,7 +76,7 @@ export function ControlStrip({ theme, onInteraction }: ControlStripProps): React
           role="switch"
           aria-label={t('bedside.showSeconds')}
           aria-checked={showSeconds}
-          onPress={toggleSeconds}
+          onPress={() => bedside.setShowSeconds(!showSeconds)}
           style={[styles.secondsButton, outline, showSeconds && { backgroundColor: color }]}
         >
           <Text
@@ -87,8 +88,8 @@ export function ControlStrip({ theme, onInteraction }: ControlStripProps): React
           </Text>
         </Touchable>
       </View>
-      <StripSliders color={color} onInteraction={onInteraction} />
-      <HoldToExit color={color} onInteraction={onInteraction} />
+      <StripSliders color={color} />
+      <HoldToExit color={color} />
     </View>
   );
 }

@@ -13,16 +13,11 @@ import { createActivationProps } from './createActivationProps';
 
 const HOLD_DURATION_MS = 2000;
 
-interface HoldToExitProps {
-  color: string;
-  onInteraction: () => void;
-}
-
 /**
  * Fills while it is held, and ends bedside mode when full. It keeps its own timeout because
  * `onLongPress` is cancelled, with no event, when the finger drifts by 10 points.
  */
-export function HoldToExit({ color, onInteraction }: HoldToExitProps): ReactElement {
+export function HoldToExit({ color }: { color: string }): ReactElement {
   const { t } = useTranslation();
   const { bedside } = useControllers();
   const playHaptic = useHaptics();
@@ -37,16 +32,11 @@ export function HoldToExit({ color, onInteraction }: HoldToExitProps): ReactElem
     return () => clearTimeout(timeoutId);
   }, [bedside, isHeld, playHaptic]);
 
-  function startHold(): void {
-    onInteraction();
-    setIsHeld(true);
-  }
-
   return (
     <Pressable
       role="button"
       {...createActivationProps(t('bedside.exit'), bedside.exitBedside)}
-      onPressIn={startHold}
+      onPressIn={() => setIsHeld(true)}
       onPressOut={() => setIsHeld(false)}
       style={[styles.button, { borderColor: applyOpacity(color, isHeld ? 0.8 : 0.2) }]}
     >

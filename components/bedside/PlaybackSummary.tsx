@@ -4,8 +4,8 @@ import { StyleSheet, View } from 'react-native';
 
 import { Text } from '@/components/ui/Text';
 import { formatCountdown, MINUTE_MS } from '@/domain/time';
-import { getCountdownSchedule } from '@/domain/timer';
-import { useActiveSelection, useSelectionName } from '@/hooks/useActiveSelection';
+import { useActiveMixNames, useIsPlaying } from '@/hooks/useActiveMix';
+import { useTimerEndMs } from '@/hooks/useCountdowns';
 import { useFormatters } from '@/hooks/useFormatters';
 import { useRemainingMs } from '@/hooks/useRemainingMs';
 import { useAppStore } from '@/hooks/useRuntime';
@@ -14,16 +14,16 @@ import { useAppStore } from '@/hooks/useRuntime';
 export function PlaybackSummary({ color }: { color: string }): ReactElement {
   const { t } = useTranslation();
   const { formatPercent } = useFormatters();
-  const name = useSelectionName(useActiveSelection());
-  const timer = useAppStore('timer', (state) => state);
-  const isPlaying = useAppStore('player', (player) => player.status === 'playing');
+  const { name } = useActiveMixNames();
+  const isAtFloor = useAppStore('timer', (timer) => timer.status === 'floor');
+  const isPlaying = useIsPlaying();
   const volumeCap = useAppStore('nursery', (nursery) => nursery.volumeCap);
   const isCapLimiting = useAppStore('session', (session) => session.masterVolume > volumeCap);
-  const countdown = getCountdownSchedule(timer);
+  const timerEndMs = useTimerEndMs();
 
   function getStatusText(): string {
     if (!isPlaying) return t('player.paused');
-    if (timer.status === 'floor') return t('player.quietFloor');
+    if (isAtFloor) return t('player.quietFloor');
     if (isCapLimiting) return t('settings.cap', { percent: formatPercent(volumeCap) });
     return t('player.playing');
   }
@@ -33,12 +33,12 @@ export function PlaybackSummary({ color }: { color: string }): ReactElement {
       <Text color={color} numberOfLines={2}>
         {name}
       </Text>
-      {countdown === null ? (
+      {timerEndMs === null ? (
         <Text preset="caption" color={color}>
           {getStatusText()}
         </Text>
       ) : (
-        <TimeLeft endMs={countdown.endMs} color={color} />
+        <TimeLeft endMs={timerEndMs} color={color} />
       )}
     </View>
   );

@@ -1,6 +1,6 @@
 import { useEffect, useState } from 'react';
 
-const HIDE_DELAY_MS = 8000;
+const HIDE_DELAY_MS = 10_000;
 
 /** Each `timed` state is a new object, which restarts the timeout. */
 type Visibility = { mode: 'hidden' | 'timed' | 'pinned' };

@@ -22,10 +22,10 @@ import { NextRing } from './NextRing';
 import { useUpdateAlarm } from './useUpdateAlarm';
 import { WakeTime } from './WakeTime';
 
-/** The landscape rises by this much on a tall screen, so that the days stand on its shore. */
-const SKY_BOTTOM_INSET = 90;
 const TALL_MIN_HEIGHT = 700;
-const PICTURE_HEIGHT_FRACTION = 0.4;
+/** On a tall screen, these put the days on the shore and the sliders in view below them. */
+const TALL_LAYOUT = { shoreOffset: 80, heightOutsidePicture: 414 };
+const COMPACT_PICTURE_FRACTION = 0.45;
 const DIMMING = { on: 0, off: 0.45, behindText: 0.6 };
 
 export function DawnScreen(): ReactElement {
@@ -36,6 +36,10 @@ export function DawnScreen(): ReactElement {
   const updateAlarm = useUpdateAlarm();
   const isEnabled = useAppStore('dawn', (alarm) => alarm.enabled);
   const days = useAppStore('dawn', (alarm) => alarm.days);
+  const isTall = height >= TALL_MIN_HEIGHT;
+  const pictureHeight = isTall
+    ? height - TALL_LAYOUT.heightOutsidePicture
+    : height * COMPACT_PICTURE_FRACTION;
   // In these layouts the text reaches down to the bright horizon.
   const isTextOverHorizon = isShort || isLargeText;
   const dimming = isTextOverHorizon ? DIMMING.behindText : DIMMING[isEnabled ? 'on' : 'off'];
@@ -53,11 +57,11 @@ export function DawnScreen(): ReactElement {
       background={
         <DawnSky
           dimming={dimming}
-          bottomInset={height >= TALL_MIN_HEIGHT ? SKY_BOTTOM_INSET + insets.bottom : 0}
+          shoreOffset={isTall ? TALL_LAYOUT.shoreOffset - insets.top : 0}
         />
       }
     >
-      <View style={[styles.picture, { minHeight: height * PICTURE_HEIGHT_FRACTION }]}>
+      <View style={[styles.picture, { minHeight: pictureHeight }]}>
         <View>
           <WakeTime />
           <NextRing />

@@ -1,10 +1,10 @@
-import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Banner } from '@/components/ui/Banner';
 import { useAccessEndMs, useIsUnlocked } from '@/hooks/useEntitlement';
 import { useFormatters } from '@/hooks/useFormatters';
+import { openProSheet } from '@/hooks/useProNavigation';
 import { useAppStore, useControllers } from '@/hooks/useRuntime';
 
 /** The reasons that Dawn may not ring, each with its remedy. */
@@ -35,7 +35,7 @@ export function DawnWarnings(): ReactElement {
               ? t('dawn.graceNote', { date: formatDate(accessEndMs) })
               : t('dawn.lockedNote')
           }
-          action={{ label: t('pro.unlock'), onPress: () => router.navigate('/pro') }}
+          action={{ label: t('pro.unlock'), onPress: openProSheet }}
         />
       )}
     </>

@@ -1,4 +1,3 @@
-import { router } from 'expo-router';
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
@@ -10,6 +9,7 @@ import { useLayout } from '@/components/ui/useLayout';
 import type { TimeOfDay } from '@/domain/time';
 import { useIsUnlocked } from '@/hooks/useEntitlement';
 import { useFormatters } from '@/hooks/useFormatters';
+import { openProSheet } from '@/hooks/useProNavigation';
 import { useAppStore } from '@/hooks/useRuntime';
 import { colors, radii, spacing } from '@/theme';
 
@@ -18,7 +18,7 @@ import { WakeTimeDialog } from './WakeTimeDialog';
 
 const MAX_FONT_SIZE = 104;
 const FONT_SIZE_PER_POINT = 0.205;
-const EDIT_BADGE_SIZE = 30;
+const EDIT_BADGE_SIZE = 32;
 
 /** The wake time in large digits, which open its editor. Setting a time switches Dawn on. */
 export function WakeTime(): ReactElement {
@@ -40,7 +40,7 @@ export function WakeTime(): ReactElement {
     <>
       <Touchable
         aria-label={t('dawn.wakeTimeLabel', { time: formatTime(time) })}
-        onPress={() => (isUnlocked ? setIsDialogOpen(true) : router.navigate('/pro'))}
+        onPress={() => (isUnlocked ? setIsDialogOpen(true) : openProSheet())}
         style={styles.button}
       >
         <View aria-hidden>
@@ -51,7 +51,7 @@ export function WakeTime(): ReactElement {
           />
         </View>
         <View style={styles.editBadge}>
-          <Icon name="pencil" size={14} color={colors.textOnSky} />
+          <Icon name="create-outline" size={16} color={colors.textOnSky} />
         </View>
       </Touchable>
       {isDialogOpen && (

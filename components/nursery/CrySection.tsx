@@ -1,4 +1,3 @@
-import { router } from 'expo-router';
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
@@ -12,6 +11,7 @@ import { SegmentedControl } from '@/components/ui/SegmentedControl';
 import { Text } from '@/components/ui/Text';
 import { CRY_SENSITIVITIES, type CrySensitivity } from '@/domain/nursery';
 import { useIsUnlocked } from '@/hooks/useEntitlement';
+import { openProSheet } from '@/hooks/useProNavigation';
 import { useAppStore, useControllers } from '@/hooks/useRuntime';
 import { colors, spacing } from '@/theme';
 
@@ -36,12 +36,12 @@ export function CrySection(): ReactElement {
   async function setEnabled(isEnabled: boolean): Promise<void> {
     const refusal = await nursery.setCryDetection(isEnabled);
     setWasDenied(refusal === 'micDenied');
-    if (refusal === 'proRequired') router.navigate('/pro');
+    if (refusal === 'proRequired') openProSheet();
   }
 
   function setSensitivity(value: CrySensitivity): void {
     if (isUnlocked) nursery.setSensitivity(value);
-    else router.navigate('/pro');
+    else openProSheet();
   }
 
   return (

@@ -1,4 +1,3 @@
-import { router } from 'expo-router';
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
@@ -13,6 +12,7 @@ import { Dialog } from '@/components/ui/Dialog';
 import type { NurseryRefusal } from '@/controllers/nurseryController';
 import { putScheduleEntry, type ScheduleEntry } from '@/domain/nursery';
 import { useFormatters } from '@/hooks/useFormatters';
+import { openProSheet } from '@/hooks/useProNavigation';
 import { useAppStore, useControllers } from '@/hooks/useRuntime';
 import { spacing } from '@/theme';
 import { scheduleColors } from '@/theme/night';
@@ -54,7 +54,7 @@ export function EntryDialog({ initialEntry, isNew, onClose }: EntryDialogProps):
     if (refusal === 'duplicateTime') setRefused({ formKey, message: t('nursery.duplicateTime') });
     else if (refusal === 'redRequired') setRefused({ formKey, message: redRequiredMessage });
     else onClose();
-    if (refusal === 'proRequired') router.navigate('/pro');
+    if (refusal === 'proRequired') openProSheet();
   }
 
   function deleteEntry(): void {
@@ -67,9 +67,9 @@ export function EntryDialog({ initialEntry, isNew, onClose }: EntryDialogProps):
       hasUnsavedInput={time !== initialEntry.time || colour !== initialEntry.colour}
       onClose={onClose}
     >
-      <View style={styles.group}>
-        <ColourPicker value={colour} onChange={setColour} />
+      <View style={styles.fields}>
         <TimeEditor {...editorProps} />
+        <ColourPicker value={colour} onChange={setColour} />
       </View>
       {impliedEntry && (
         <IconNote
@@ -98,4 +98,4 @@ export function EntryDialog({ initialEntry, isNew, onClose }: EntryDialogProps):
   );
 }
 
-const styles = StyleSheet.create({ group: { gap: spacing.sm } });
+const styles = StyleSheet.create({ fields: { gap: spacing.lg }, group: { gap: spacing.sm } });

@@ -1,11 +1,11 @@
-import { router } from 'expo-router';
-import type { ReactElement } from 'react';
+import { type ReactElement, useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Banner } from '@/components/ui/Banner';
 import { Button } from '@/components/ui/Button';
 import { Screen } from '@/components/ui/Screen';
 import { useIsUnlocked } from '@/hooks/useEntitlement';
+import { openProFeature, openProSheet } from '@/hooks/useProNavigation';
 import { useAppStore, useControllers } from '@/hooks/useRuntime';
 
 import { CrySection } from './CrySection';
@@ -14,9 +14,12 @@ import { VolumeCapPanel } from './VolumeCapPanel';
 
 export function NurseryScreen(): ReactElement {
   const { t } = useTranslation();
-  const { nursery } = useControllers();
+  const { nursery, notices } = useControllers();
   const isUnlocked = useIsUnlocked();
   const needsReview = useAppStore('nursery', (settings) => settings.needsReview);
+  // The review banner replaces the notice, which would cover the header.
+  useEffect(() => notices.dismissNotice('nurseryUnreadable'), [notices]);
+
   return (
     <Screen
       title={t('nursery.title')}
@@ -24,7 +27,7 @@ export function NurseryScreen(): ReactElement {
         <Button
           icon="bed-outline"
           label={t('nursery.startBedside')}
-          onPress={() => router.navigate(isUnlocked ? '/bedside' : '/pro')}
+          onPress={() => openProFeature('/bedside', isUnlocked)}
         />
       }
     >
@@ -38,7 +41,7 @@ export function NurseryScreen(): ReactElement {
       {!isUnlocked && (
         <Banner
           message={t('nursery.lockedNote')}
-          action={{ label: t('pro.unlock'), onPress: () => router.navigate('/pro') }}
+          action={{ label: t('pro.unlock'), onPress: openProSheet }}
         />
       )}
       <VolumeCapPanel />

@@ -1,29 +1,27 @@
-import { router } from 'expo-router';
 import { Fragment, type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { Button } from '@/components/ui/Button';
 import { Divider, Panel } from '@/components/ui/Panel';
-import { LinkRow } from '@/components/ui/Row';
 import { SectionLabel } from '@/components/ui/SectionLabel';
 import { Text } from '@/components/ui/Text';
 import { getActiveEntry, SCHEDULE_COLOURS, type ScheduleEntry } from '@/domain/nursery';
 import { MINUTE_MS } from '@/domain/time';
 import { useIsUnlocked } from '@/hooks/useEntitlement';
-import { useFormatters } from '@/hooks/useFormatters';
 import { useNowMs } from '@/hooks/useNowMs';
+import { openProSheet } from '@/hooks/useProNavigation';
 import { useAppStore } from '@/hooks/useRuntime';
 import { colors, spacing } from '@/theme';
 
 import { ColourBadge } from './ColourBadge';
 import { DayBar } from './DayBar';
 import { EntryDialog } from './EntryDialog';
+import { EntryRow } from './EntryRow';
 import { listScheduleSpans, suggestEntry } from './scheduleSpans';
 
 export function ScheduleSection(): ReactElement {
   const { t } = useTranslation();
-  const { formatTime } = useFormatters();
   const isUnlocked = useIsUnlocked();
   const schedule = useAppStore('nursery', (nursery) => nursery.schedule);
   const activeEntry = getActiveEntry(schedule, useNowMs(MINUTE_MS));
@@ -34,7 +32,7 @@ export function ScheduleSection(): ReactElement {
 
   function openEditor(initialEntry: ScheduleEntry, isNew: boolean): void {
     if (isUnlocked) setEditor({ initialEntry, isNew });
-    else router.navigate('/pro');
+    else openProSheet();
   }
 
   return (
@@ -42,18 +40,12 @@ export function ScheduleSection(): ReactElement {
       <SectionLabel label={t('nursery.schedule')} />
       <Panel style={styles.panel}>
         {spans.length === 0 ? <EmptySchedule /> : <DayBar spans={spans} />}
-        {spans.map(({ time, colour, endTime }) => (
-          <Fragment key={time}>
-            <LinkRow
-              leading={<ColourBadge colour={colour} />}
-              label={t(`nursery.colours.${colour}`)}
-              value={formatTime(time)}
-              description={
-                time === activeEntry?.time && time !== endTime
-                  ? t('nursery.activeEntry', { time: formatTime(endTime) })
-                  : undefined
-              }
-              onPress={() => openEditor({ time, colour }, false)}
+        {spans.map((span) => (
+          <Fragment key={span.time}>
+            <EntryRow
+              span={span}
+              isActive={span.time === activeEntry?.time}
+              onPress={() => openEditor(span, false)}
             />
             <Divider />
           </Fragment>

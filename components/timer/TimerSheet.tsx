@@ -70,6 +70,7 @@ export function TimerSheet(): ReactElement {
     <Sheet
       title={t('timer.title')}
       subtitle={getSubtitle()}
+      isScrimClear
       footer={
         <ButtonRow>
           {isActive && (

@@ -1,4 +1,3 @@
-import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
@@ -7,6 +6,7 @@ import { RowGroup } from '@/components/ui/Panel';
 import { InfoRow, SwitchRow } from '@/components/ui/Row';
 import { Switch } from '@/components/ui/Switch';
 import { useIsUnlocked } from '@/hooks/useEntitlement';
+import { openProSheet } from '@/hooks/useProNavigation';
 import { useAppStore, useControllers } from '@/hooks/useRuntime';
 import { spacing } from '@/theme';
 
@@ -34,7 +34,7 @@ export function WindDownRow(): ReactElement {
   } as const;
 
   function setEnabled(isEnabled: boolean): void {
-    if (watch.setWindDownEnabled(isEnabled) === 'proRequired') router.navigate('/pro');
+    if (watch.setWindDownEnabled(isEnabled) === 'proRequired') openProSheet();
   }
 
   return (

@@ -21,6 +21,7 @@ import { WakeButton } from './WakeButton';
 const MAX_CLOCK_SIZE = 148;
 const CLOCK_SIZE_PER_POINT = 0.24;
 const BEHIND_TEXT_DIMMING = 0.5;
+const SHORE_OFFSET = -30;
 const MAX_BUTTONS_WIDTH = 720;
 
 /** Shown while Dawn rings. Only Stop, Snooze and the end of the ringing close it. */
@@ -45,7 +46,7 @@ export function WakeScreen(): ReactElement {
 
   return (
     <View onMagicTap={stopAlarm} style={styles.flexible}>
-      <DawnSky dimming={isShort ? BEHIND_TEXT_DIMMING : 0} />
+      <DawnSky dimming={isShort ? BEHIND_TEXT_DIMMING : 0} shoreOffset={SHORE_OFFSET} />
       <SafeAreaView style={styles.flexible}>
         <ScrollView contentContainerStyle={styles.content}>
           <View style={styles.clock}>

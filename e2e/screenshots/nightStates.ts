@@ -1,25 +1,15 @@
 import type { Page } from '@playwright/test';
 
+import { MINUTE_MS } from '@/domain/time';
 import type { LaunchOptions } from '@/e2e/support/launchApp';
+import { createSession, createTrial } from '@/e2e/support/listening';
 import { advanceClock } from '@/e2e/support/phone';
-import {
-  DAWN_ON,
-  ENDED_TRIAL,
-  RUNNING_TRIAL,
-  SCHEDULE,
-  reportStillness,
-} from '@/e2e/support/nightData';
+import { DAWN_ON, ENDED_TRIAL, SCHEDULE, reportStillness } from '@/e2e/support/nightData';
 import type { Translate } from '@/e2e/support/translate';
 
 import type { ScreenState } from './screenState';
 
-const MINUTE_MS = 60_000;
-const HARVEST_TRAIN = {
-  layers: [
-    { soundId: 'brown', volume: 0.7, intensity: 0.6 },
-    { soundId: 'train', volume: 0.6, intensity: 0.6 },
-  ],
-};
+const HARVEST_TRAIN = createSession('brown', 'train');
 const NURSERY = { volumeCap: 0.5, schedule: SCHEDULE };
 const LISTENING = {
   data: { nursery: { ...NURSERY, cryDetection: true } },
@@ -42,7 +32,7 @@ function clickButton(page: Page, name: string) {
   return page.getByRole('button', { name }).last().click();
 }
 
-/** Starts playback on Now, then starts the timer and opens its sheet again `elapsedMin` later. */
+/** Starts the timer, and opens its sheet again `elapsedMin` later. */
 async function reopenTimer(page: Page, t: Translate, elapsedMin: number) {
   await clickButton(page, t('timer.start'));
   await advanceClock(page, elapsedMin * MINUTE_MS);
@@ -146,7 +136,7 @@ const DAWN_STATES: ScreenState[] = [
     name: 'dawn-trial-once-capped-testing',
     launch: {
       path: '/dawn',
-      data: { dawn: { ...DAWN_ON, days: [] }, entitlement: RUNNING_TRIAL, nursery: NURSERY },
+      data: { dawn: { ...DAWN_ON, days: [] }, entitlement: createTrial(2), nursery: NURSERY },
     },
     async prepare(page, t) {
       await clickButton(page, t('dawn.startTest'));

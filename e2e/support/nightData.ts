@@ -17,14 +17,6 @@ export const SCHEDULE: ScheduleEntry[] = [
   { time: '19:30', colour: 'red' },
 ];
 
-/** Ends on Saturday 16 January at 8 pm. */
-export const RUNNING_TRIAL: Partial<Entitlement> = {
-  status: 'trial',
-  trialUsed: true,
-  trialStartedAt: '2027-01-10T01:00:00.000Z',
-  lastObservedAt: '2027-01-10T01:00:00.000Z',
-};
-
 export const ENDED_TRIAL: Partial<Entitlement> = { status: 'free', trialUsed: true };
 
 /** Has the watch send `minuteCount` "still" readings, advancing the clock a minute for each. */

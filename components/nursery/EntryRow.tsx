@@ -1,0 +1,46 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { Icon } from '@/components/ui/Icon';
+import { LinkRow } from '@/components/ui/Row';
+import { Text } from '@/components/ui/Text';
+import { useLayout } from '@/components/ui/useLayout';
+import { useFormatters } from '@/hooks/useFormatters';
+import { colors } from '@/theme';
+
+import { ColourBadge } from './ColourBadge';
+import type { ScheduleSpan } from './scheduleSpans';
+
+interface EntryRowProps {
+  span: ScheduleSpan;
+  /** True for the entry whose colour bedside mode shows now. */
+  isActive: boolean;
+  onPress: () => void;
+}
+
+export function EntryRow({ span, isActive, onPress }: EntryRowProps): ReactElement {
+  const { t } = useTranslation();
+  const { formatTime } = useFormatters();
+  const { isLargeText } = useLayout();
+  const { time, colour, endTime } = span;
+  return (
+    <LinkRow
+      leading={<ColourBadge colour={colour} />}
+      label={t(`nursery.colours.${colour}`)}
+      description={
+        isActive && time !== endTime
+          ? t('nursery.activeEntry', { time: formatTime(endTime) })
+          : undefined
+      }
+      // `value` can wrap below the label, which large text needs.
+      value={isLargeText ? formatTime(time) : undefined}
+      trailing={
+        <>
+          {!isLargeText && <Text preset="button">{formatTime(time)}</Text>}
+          <Icon name="chevron-forward" size={17} color={colors.textSecondary} />
+        </>
+      }
+      onPress={onPress}
+    />
+  );
+}

@@ -104,10 +104,13 @@ export function createFakeAudio(): FakeAudio {
     readOutput(channelIndex = 0) {
       if (lastPlayed === null) return new Float32Array(BLOCK_FRAME_COUNT);
       const { block, ramp: playedRamp, startMs } = lastPlayed;
-      return block.channels[channelIndex].map((sample, index) => {
-        const timeMs = startMs + (index / BLOCK_FRAME_COUNT) * BLOCK_DURATION_MS;
-        return limitSample(sample * getGainAt(playedRamp, timeMs));
-      });
+      const samples = block.channels[channelIndex].slice();
+      const frameMs = BLOCK_DURATION_MS / BLOCK_FRAME_COUNT;
+      for (let index = 0; index < BLOCK_FRAME_COUNT; index += 1) {
+        const gain = getGainAt(playedRamp, startMs + index * frameMs);
+        samples[index] = limitSample(samples[index] * gain);
+      }
+      return samples;
     },
   };
   return audio;

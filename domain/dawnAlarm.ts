@@ -1,10 +1,12 @@
 import { addDays, differenceInCalendarDays, lightFormat, parseISO, startOfDay } from 'date-fns';
 
-import { resolveTimeOnDay, type TimeOfDay } from './time';
+import { MINUTE_MS, resolveTimeOnDay, type TimeOfDay } from './time';
 
 export const RISE_RANGE_MIN = { minimum: 10, maximum: 40 };
 export const TARGET_VOLUME_RANGE = { minimum: 0.1, maximum: 1 };
 export const SNOOZE_MIN = 9;
+export const SNOOZE_DURATION_MS = SNOOZE_MIN * MINUTE_MS;
+export const RING_DURATION_MS = 15 * MINUTE_MS;
 
 export interface DawnSettings {
   enabled: boolean;

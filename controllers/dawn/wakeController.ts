@@ -1,6 +1,6 @@
 import type { ControllerContext, TimeDriven } from '@/controllers/context';
 import type { PlaybackController } from '@/controllers/playbackController';
-import { advanceAlarm, SNOOZE_MIN } from '@/domain/dawnAlarm';
+import { advanceAlarm, RING_DURATION_MS, SNOOZE_DURATION_MS } from '@/domain/dawnAlarm';
 import { isRiseNoticeable } from '@/domain/dawnRise';
 import { getAccessEndMs } from '@/domain/entitlement';
 import { MINUTE_MS, SECOND_MS } from '@/domain/time';
@@ -8,7 +8,6 @@ import type { AlarmEvent } from '@/services/notifications';
 
 import type { RiseController } from './riseController';
 
-const RING_DURATION_MS = 15 * MINUTE_MS;
 /** An alarm noticed later than this has rung as a notification, so no sound is started. */
 const LIVE_SOUND_DEADLINE_MS = MINUTE_MS;
 const BIRDSONG_RISE_MS = 30 * SECOND_MS;
@@ -74,7 +73,7 @@ export function createWakeController(
   }
 
   function snoozeAlarm(): void {
-    endRinging(new Date(services.clock.getNowMs() + SNOOZE_MIN * MINUTE_MS).toISOString());
+    endRinging(new Date(services.clock.getNowMs() + SNOOZE_DURATION_MS).toISOString());
   }
 
   function startTest(): void {

@@ -1,7 +1,8 @@
+import { SNOOZE_DURATION_MS } from '@/domain/dawnAlarm';
 import type { AlarmKitModule, ScheduledAlarm } from '@/modules/alarm-kit';
 import type { Alarm, AlarmLabels } from '@/services/notifications';
 
-import { ALARM_SOUND_FILE_NAME, SNOOZE_DURATION_MS } from './notificationsConfig';
+import { ALARM_SOUND_FILE_NAME } from './notificationsConfig';
 
 /** Dawn's 56 dates less a withdrawn one. The last date's body asks the user to open the app. */
 const FULL_SCHEDULE_MIN_LENGTH = 55;

@@ -10,15 +10,11 @@ import {
 } from 'expo-notifications';
 import { Linking } from 'react-native';
 
+import { RING_DURATION_MS, SNOOZE_DURATION_MS } from '@/domain/dawnAlarm';
 import type { AlarmClockModule } from '@/modules/alarm-clock';
 import type { AlarmLabels, AlarmPermission, Notifications } from '@/services/notifications';
 
-import {
-  ALARM_SOUND_FILE_NAME,
-  ALARM_SOUND_NAME,
-  RING_DURATION_MS,
-  SNOOZE_DURATION_MS,
-} from './notificationsConfig';
+import { ALARM_SOUND_FILE_NAME, ALARM_SOUND_NAME } from './notificationsConfig';
 import { createAlarmSubscribe, observeRecordedEvents } from './notificationsEvents';
 
 /** A channel's sound and importance are immutable, so changing either needs a new ID. */

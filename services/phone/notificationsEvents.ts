@@ -1,11 +1,10 @@
 import { createNanoEvents } from 'nanoevents';
 import { AppState } from 'react-native';
 
+import { RING_DURATION_MS, SNOOZE_DURATION_MS } from '@/domain/dawnAlarm';
 import type { Listener, Subscribe } from '@/domain/events';
 import type { AlarmClockModule } from '@/modules/alarm-clock';
 import type { AlarmEvent } from '@/services/notifications';
-
-import { RING_DURATION_MS, SNOOZE_DURATION_MS } from './notificationsConfig';
 
 /** The part that AlarmKitModule and AlarmClockModule share. */
 type EventRecorder = Pick<AlarmClockModule, 'takeEvent' | 'addListener'>;

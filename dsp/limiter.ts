@@ -1,3 +1,5 @@
+import type { Bus } from './primitives/bus';
+
 /** The limiter curve spans inputs from −LIMITER_HEADROOM to +LIMITER_HEADROOM. */
 export const LIMITER_HEADROOM = 4;
 
@@ -11,6 +13,23 @@ export function limitSample(sample: number): number {
   const excess = Math.abs(sample) - KNEE_LEVEL;
   if (excess <= 0) return sample;
   return Math.sign(sample) * (KNEE_LEVEL + KNEE_RANGE * Math.tanh(excess / KNEE_RANGE));
+}
+
+/** Limits the current quantum in place: for a sound whose random peaks have no upper bound. */
+export function limitBus({
+  left,
+  right,
+  frameCount,
+}: Pick<Bus, 'left' | 'right' | 'frameCount'>): void {
+  const kneePower = KNEE_LEVEL * KNEE_LEVEL;
+  for (let index = 0; index < frameCount; index++) {
+    const leftSample = left[index];
+    const rightSample = right[index];
+    if (leftSample * leftSample + rightSample * rightSample > kneePower) {
+      left[index] = limitSample(leftSample);
+      right[index] = limitSample(rightSample);
+    }
+  }
 }
 
 /**

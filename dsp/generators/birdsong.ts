@@ -1,4 +1,4 @@
-import { interpolate, interpolateGeometrically } from '@/domain/math';
+import { interpolateGeometrically } from '@/domain/math';
 import { addChirp } from '@/dsp/primitives/chirp';
 import { createDrift } from '@/dsp/primitives/drift';
 import { createNoiseBand } from '@/dsp/primitives/noiseBand';
@@ -20,23 +20,25 @@ interface Bird {
 }
 
 /** Amplitude by rank, nearest first. Intensity decides how many of them sing. */
-const AMPLITUDES = [0.085, 0.06, 0.04, 0.03, 0.035, 0.02, 0.025, 0.015];
+const AMPLITUDES = [0.095, 0.07, 0.05, 0.035, 0.06, 0.05, 0.04, 0.03];
+/** A bird rests after each phrase, and may then change its song or give way to another bird. */
 const PHRASE = {
   minimumRestSeconds: 0.8,
-  meanWaitSeconds: 2,
+  meanWaitSeconds: 1.8,
   newSongProbability: 0.35,
   newBirdProbability: 0.06,
 };
 const BUZZ_HZ = 70;
 const HARMONIC_RATIO = 0.025;
-const TREES = { sizeSeconds: 0.062, decaySeconds: 0.9, wetGain: 0.16 };
+/** Reflections from trunks and leaves. */
+const TREES = { sizeSeconds: 0.045, decaySeconds: 0.73, wetGain: 0.16 };
 /** Air in the treetops. */
-const FOREST_AIR = { level: 0.004, frequencyHz: 350, q: 0.3 };
+const FOREST_AIR = { level: 0.0024, frequencyHz: 300, q: 0.4 };
 
 /** One bird to chorus. */
 export function createBirdsong({ output, random }: ModelContext): RenderQuantum {
   const { quantumSeconds } = output;
-  const forestAir = createNoiseBand(output, random.drawSeed());
+  const forestAir = createNoiseBand(output, random);
   const reverb = createReverb(output, TREES);
   const scheduler = createScheduler(quantumSeconds);
   const breeze = createDrift(random, 8, quantumSeconds);
@@ -71,6 +73,7 @@ export function createBirdsong({ output, random }: ModelContext): RenderQuantum 
         (1 + buzzDepth * Math.sin(buzzAngle * fraction)),
       getLevel: (fraction) => Math.sin(Math.PI * fraction) * (1 + skew * (2 * fraction - 1)),
       harmonicRatio: HARMONIC_RATIO,
+      stereoPhaseRadians: Math.PI / 2,
     });
   }
 
@@ -97,7 +100,7 @@ export function createBirdsong({ output, random }: ModelContext): RenderQuantum 
   startPhrase(birds[0], 0);
 
   return (intensity) => {
-    const singerCount = interpolate(1, AMPLITUDES.length, intensity);
+    const singerCount = interpolateGeometrically(1, AMPLITUDES.length, intensity);
     const phraseRate = (1 + 0.25 * liveliness.advance()) / PHRASE.meanWaitSeconds;
     brightness = interpolateGeometrically(0.92, 1.08, intensity);
 

@@ -9,13 +9,13 @@ const BLADE_COUNT = 5;
 /** At the middle setting. */
 const REVOLUTIONS_PER_SECOND = 17.5;
 /** One pressure pulse for each blade that passes a strut. */
-const BLADE_TONE = { level: 0.075, harmonics: [1, 0.85, 0.28, 0.17, 0.14, 0.14] };
+const BLADE_TONE = { level: 0.072, harmonics: [1, 0.85, 0.28, 0.17, 0.14, 0.14] };
 /** The motor's core vibrates at twice the mains frequency, whatever the speed. */
 const MOTOR_HUM = { level: 0.016, frequencyHz: 120, harmonics: [1, 0.35, 0.25, 0.08, 0.05, 0.03] };
 /** The turbulent wake of the blades. */
-const AIR = { level: 0.045, frequencyHz: 170, q: 0.55 };
+const AIR = { level: 0.04, frequencyHz: 150, q: 0.55 };
 /** The box's own modes colour the air noise. */
-const HOUSING = { sizeSeconds: 0.009, decaySeconds: 0.04, wetGain: 0.3 };
+const HOUSING = { sizeSeconds: 0.0034, decaySeconds: 0.012, wetGain: 0.27 };
 /** The blades are not perfectly matched, so the air noise pulses once a revolution. */
 const IMBALANCE_DEPTH = 0.08;
 
@@ -24,7 +24,7 @@ export function createBoxFan({ output, random }: ModelContext): RenderQuantum {
   const { quantumSeconds } = output;
   const bladeTone = createHarmonicTone(output);
   const motorHum = createHarmonicTone(output);
-  const air = createNoiseBand(output, random.drawSeed());
+  const air = createNoiseBand(output, random);
   const housing = createReverb(output, HOUSING);
   const voltage = createDrift(random, 60, quantumSeconds);
   const wobble = createDrift(random, 0.9, quantumSeconds);

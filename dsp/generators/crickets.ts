@@ -16,27 +16,28 @@ interface Cricket {
 }
 
 /** Crickets are ranked by distance, nearest first. Intensity decides how many of them sing. */
-const SINGERS = { nearestAmplitude: 0.12, falloffExponent: 1.1 };
+const SINGERS = { nearestAmplitude: 0.12, falloffExponent: 1.2 };
 const MOST_SINGERS = 7;
 const FEWEST_SINGERS = 2;
-/** The resonance of the wings, and the interval between chirps. */
-const CARRIER = { frequencyHz: 4300, chirpPeriodSeconds: 0.46 };
+/** The resonance of the wings. */
+const CARRIER_HZ = 3900;
+const CHIRP_PERIOD_SECONDS = 0.41;
 /** Each closing stroke of the wings is one pulse, and its pitch falls as the stroke slows. */
-const PULSE = { periodSeconds: 0.033, dutyCycle: 0.62, pitchFall: 0.07, harmonicRatio: 0.03 };
+const PULSE = { periodSeconds: 0.02, dutyCycle: 0.7, pitchFall: 0.14, harmonicRatio: 0.03 };
 /** A cricket sings for about this many chirps, rests, and another takes its rank. */
 const BOUT = { meanChirpCount: 150, meanRestSeconds: 2 };
 /** Hundreds of crickets across the field. */
-const CHORUS = { level: 0.004, frequencyHz: 4300, q: 20 };
-const MEADOW = { sizeSeconds: 0.062, decaySeconds: 0.45, wetGain: 0.1 };
-const NIGHT_AIR = { level: 0.005, frequencyHz: 110, q: 0.7 };
+const CHORUS = { level: 0.006, frequencyHz: 4700, q: 14 };
+/** Faint reflections from the hedges. */
+const MEADOW = { sizeSeconds: 0.1, decaySeconds: 0.37, wetGain: 0.13 };
 
 function drawCricket(random: Random, rank: number): Cricket {
   const side = rank % 2 === 0 ? -1 : 1;
   return {
-    carrierHz: CARRIER.frequencyHz * random.drawUniform(0.9, 1.1),
-    pulseCount: random.drawInteger(3, 5),
+    carrierHz: CARRIER_HZ * random.drawUniform(0.9, 1.1),
+    pulseCount: random.drawInteger(4, 5),
     pulsePeriodSeconds: PULSE.periodSeconds * random.drawUniform(0.88, 1.12),
-    chirpPeriodSeconds: CARRIER.chirpPeriodSeconds * random.drawUniform(0.83, 1.17),
+    chirpPeriodSeconds: CHIRP_PERIOD_SECONDS * random.drawUniform(0.83, 1.17),
     pan: side * random.drawUniform(0.25, 0.85),
   };
 }
@@ -48,8 +49,7 @@ function getPulseLevel(fraction: number): number {
 /** A few to many. Intensity is also the temperature: warm crickets chirp faster and higher. */
 export function createCrickets({ output, random }: ModelContext): RenderQuantum {
   const { quantumSeconds } = output;
-  const chorus = createNoiseBand(output, random.drawSeed());
-  const nightAir = createNoiseBand(output, random.drawSeed());
+  const chorus = createNoiseBand(output, random);
   const reverb = createReverb(output, MEADOW);
   const scheduler = createScheduler(quantumSeconds);
   const temperature = createDrift(random, 90, quantumSeconds);
@@ -68,6 +68,7 @@ export function createCrickets({ output, random }: ModelContext): RenderQuantum 
       getFrequencyHz: (fraction) => startHz * (1 - PULSE.pitchFall * fraction * fraction),
       getLevel: getPulseLevel,
       harmonicRatio: PULSE.harmonicRatio,
+      stereoPhaseRadians: Math.PI / 2,
     });
   }
 
@@ -117,6 +118,5 @@ export function createCrickets({ output, random }: ModelContext): RenderQuantum 
         interpolateGeometrically(0.4, 2.5, intensity) *
         convertDecibelsToGain(2 * chorusSwell.advance()),
     });
-    nightAir.render({ type: 'bandPass', ...NIGHT_AIR });
   };
 }

@@ -1,4 +1,5 @@
 import { convertDecibelsToGain, interpolateGeometrically } from '@/domain/math';
+import { limitBus } from '@/dsp/limiter';
 import { createDrift } from '@/dsp/primitives/drift';
 import { createBurstSource, createGrainField } from '@/dsp/primitives/grainFields';
 import { createNoiseBand } from '@/dsp/primitives/noiseBand';
@@ -6,13 +7,13 @@ import { createPoissonProcess } from '@/dsp/primitives/poissonProcess';
 import type { ModelContext, RenderQuantum } from '@/dsp/soundModel';
 
 /** Turbulent combustion. */
-const ROAR = { level: 0.042, frequencyHz: 120, q: 1.1, flickerDb: 2 };
+const ROAR = { level: 0.044, frequencyHz: 125, q: 1.1, flickerDb: 2 };
 /** Steam that escapes from the wood. */
 const HISS = { level: 0.002, frequencyHz: 4200, q: 0.5 };
 /** Single cells that burst. */
 const TICKS = {
   ratePerSecond: 50,
-  amplitude: 0.2,
+  amplitude: 0.22,
   distanceRatio: 12,
   lowHz: 2500,
   highHz: 9000,
@@ -23,7 +24,7 @@ const TICKS = {
 /** Fibres that snap as a crack runs along the grain. The rate is that at the start of a crack. */
 const SNAPS = {
   ratePerSecond: 90,
-  amplitude: 0.25,
+  amplitude: 0.28,
   distanceRatio: 6,
   lowHz: 1500,
   highHz: 7000,
@@ -35,7 +36,7 @@ const CRACKS = { ratePerSecond: 3, decaySeconds: 0.06 };
 /** Pockets of resin that give way. */
 const POPS = {
   ratePerSecond: 0.4,
-  amplitude: 0.17,
+  amplitude: 0.18,
   distanceRatio: 2.5,
   lowHz: 600,
   highHz: 1800,
@@ -47,8 +48,8 @@ const POPS = {
 /** Embers to blaze. */
 export function createFire({ output, random }: ModelContext): RenderQuantum {
   const { quantumSeconds } = output;
-  const roar = createNoiseBand(output, random.drawSeed());
-  const hiss = createNoiseBand(output, random.drawSeed());
+  const roar = createNoiseBand(output, random);
+  const hiss = createNoiseBand(output, random);
   const ticks = createGrainField(output, random, TICKS, createBurstSource);
   const snaps = createGrainField(output, random, SNAPS, createBurstSource);
   const pops = createGrainField(output, random, POPS, createBurstSource);
@@ -70,6 +71,7 @@ export function createFire({ output, random }: ModelContext): RenderQuantum {
     const flameGain =
       interpolateGeometrically(0.6, 1.66, intensity) * convertDecibelsToGain(flameDb);
     const density = interpolateGeometrically(0.35, 2.8, intensity) * (1 + 0.6 * flareAmount);
+    const crackleGain = interpolateGeometrically(0.7, 1.15, intensity);
     const brightness = interpolateGeometrically(0.8, 1.25, intensity);
 
     roar.render({
@@ -85,9 +87,10 @@ export function createFire({ output, random }: ModelContext): RenderQuantum {
       level: HISS.level * flameGain * brightness,
     });
     cracks.advance(CRACKS.ratePerSecond * density, startCrack);
-    snaps.render(crackActivity, brightness);
+    snaps.render(crackActivity, brightness, crackleGain);
     crackActivity *= crackDecay;
-    ticks.render(density, brightness);
-    pops.render(density, brightness);
+    ticks.render(density, brightness, crackleGain);
+    pops.render(density, brightness, crackleGain);
+    limitBus(output);
   };
 }

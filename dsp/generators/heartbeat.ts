@@ -10,18 +10,29 @@ import type { ModelContext, RenderQuantum } from '@/dsp/soundModel';
 const RESTING_BEATS_PER_MINUTE = 54;
 const QUICK_BEATS_PER_MINUTE = 96;
 /** The mitral and tricuspid valves close. */
-const FIRST_SOUND = { amplitude: 0.26, startHz: 115, endHz: 42, durationSeconds: 0.14 };
+const FIRST_SOUND = {
+  amplitude: 0.29,
+  startHz: 120,
+  endHz: 42,
+  harmonicRatio: 0.12,
+  durationSeconds: 0.14,
+};
 /** The aortic and pulmonary valves close. */
-const SECOND_SOUND = { amplitude: 0.14, startHz: 135, endHz: 55, durationSeconds: 0.09 };
+const SECOND_SOUND = {
+  amplitude: 0.155,
+  startHz: 140,
+  endHz: 55,
+  harmonicRatio: 0.12,
+  durationSeconds: 0.09,
+};
 /** The valve's own short vibration, which a small speaker can reproduce. */
-const VALVE = { amplitudeRatio: 0.3, frequencyHz: 300, q: 2, decaySeconds: 0.018 };
-/** The valves of the heart's right side close this much later. */
-const SPLIT_SECONDS = 0.003;
-const VALVE_PAN = 0.95;
+const VALVE = { amplitudeRatio: 0.33, frequencyHz: 300, q: 2, decaySeconds: 0.013 };
+/** Wide enough to surround the listener, and narrow enough to stay near the centre. */
+const STEREO_PHASE_RADIANS = 1.1;
 /** The chest wall passes only low frequencies. */
-const CHEST_CUTOFF_HZ = 480;
+const CHEST_CUTOFF_HZ = 450;
 /** Blood that flows after each contraction. */
-const FLOW = { level: 0.006, pulseLevel: 0.006, frequencyHz: 170, decaySeconds: 0.25 };
+const FLOW = { level: 0.008, pulseLevel: 0.003, frequencyHz: 170, decaySeconds: 0.25 };
 /** The heart speeds up with each breath in. */
 const BREATH = { beatCount: 4.6, depth: 0.03 };
 const FIRST_BEAT_SECONDS = 0.01;
@@ -34,7 +45,7 @@ function getThumpLevel(fraction: number): number {
 /** Resting to quick. */
 export function createHeartbeat({ output, random, reportEvent }: ModelContext): RenderQuantum {
   const { quantumSeconds } = output;
-  const flow = createNoiseBand(output, random.drawSeed());
+  const flow = createNoiseBand(output, random);
   const chest = createBusFilter(output);
   const scheduler = createScheduler(quantumSeconds);
   const arousal = createDrift(random, 40, quantumSeconds);
@@ -45,37 +56,30 @@ export function createHeartbeat({ output, random, reportEvent }: ModelContext): 
   let pulse = 0;
   let isFirstQuantum = true;
 
-  function addValveClosure(
-    sound: typeof FIRST_SOUND,
-    strength: number,
-    delaySeconds: number,
-    pan: number,
-  ): void {
+  function addHeartSound(sound: typeof FIRST_SOUND, strength: number, delaySeconds: number): void {
     const amplitude = sound.amplitude * strength;
     const pitch = brightness * random.drawUniform(0.95, 1.05);
     addChirp(output, {
       delaySeconds,
-      pan,
+      pan: 0,
       amplitude,
       durationSeconds: sound.durationSeconds,
       getFrequencyHz: (fraction) =>
         pitch * interpolateGeometrically(sound.startHz, sound.endHz, fraction),
       getLevel: getThumpLevel,
-      harmonicRatio: 0,
+      harmonicRatio: sound.harmonicRatio,
+      stereoPhaseRadians: STEREO_PHASE_RADIANS,
     });
-    addNoiseBurst(output, random, {
-      delaySeconds: delaySeconds + sound.durationSeconds / 8,
-      pan,
-      amplitude: amplitude * VALVE.amplitudeRatio,
-      frequencyHz: VALVE.frequencyHz * pitch,
-      q: VALVE.q,
-      decaySeconds: VALVE.decaySeconds,
-    });
-  }
-
-  function addHeartSound(sound: typeof FIRST_SOUND, strength: number, delaySeconds: number): void {
-    addValveClosure(sound, strength, delaySeconds, -VALVE_PAN);
-    addValveClosure(sound, strength, delaySeconds + SPLIT_SECONDS, VALVE_PAN);
+    for (const pan of [-1, 1]) {
+      addNoiseBurst(output, random, {
+        delaySeconds: delaySeconds + sound.durationSeconds / 8,
+        pan,
+        amplitude: amplitude * VALVE.amplitudeRatio,
+        frequencyHz: VALVE.frequencyHz * pitch,
+        q: VALVE.q,
+        decaySeconds: VALVE.decaySeconds,
+      });
+    }
     pulse = 1;
   }
 

@@ -29,7 +29,7 @@ function interpolateSpectrum(range: ToneRange, intensity: number): NoiseSpectrum
 
 function defineNoise(range: ToneRange): CreateSoundModel {
   return ({ output, random }) => {
-    const noise = createColoredNoise(output, random.drawSeed());
+    const noise = createColoredNoise(output, random);
     let designedIntensity: number | undefined;
     return (intensity) => {
       if (intensity !== designedIntensity) noise.setSpectrum(interpolateSpectrum(range, intensity));
@@ -66,9 +66,9 @@ export const createBrownNoise = defineNoise({
 
 /** The inverse of A-weighting (the 40-phon equal-loudness contour), levelled off below 50 Hz. */
 export const createGrayNoise = defineNoise({
-  dark: { polesHz: [35, 45, 3500], zerosHz: [135, 720, 9000], levelDb: -20 },
-  neutral: { polesHz: [35, 45, 30_000], zerosHz: [135, 720, 8500], levelDb: -22 },
-  bright: { polesHz: [35, 45, 30_000], zerosHz: [100, 450, 6000], levelDb: -25 },
+  dark: { polesHz: [35, 45, 3500], zerosHz: [135, 720, 9000], levelDb: -17.5 },
+  neutral: { polesHz: [35, 45, 30_000], zerosHz: [135, 720, 8500], levelDb: -19.8 },
+  bright: { polesHz: [35, 45, 30_000], zerosHz: [100, 450, 6000], levelDb: -24 },
 });
 
 /** A band-pass centred on the geometric mean of the lower poles: 500 Hz when neutral. */
@@ -76,16 +76,16 @@ export const createGreenNoise = defineNoise({
   dark: {
     polesHz: [250, 310, 2500],
     zerosHz: [DC_HZ, ULTRASONIC_HZ, ULTRASONIC_HZ],
-    levelDb: -22.5,
+    levelDb: -23,
   },
   neutral: {
     polesHz: [450, 555, 12_000],
     zerosHz: [DC_HZ, ULTRASONIC_HZ, ULTRASONIC_HZ],
-    levelDb: -23,
+    levelDb: -24,
   },
   bright: {
     polesHz: [810, 1000, 12_000],
     zerosHz: [DC_HZ, ULTRASONIC_HZ, ULTRASONIC_HZ],
-    levelDb: -24,
+    levelDb: -25,
   },
 });

@@ -1,4 +1,5 @@
 import { convertDecibelsToGain, interpolate, interpolateGeometrically } from '@/domain/math';
+import { limitBus } from '@/dsp/limiter';
 import { createDrift } from '@/dsp/primitives/drift';
 import { createBubbleSource, createGrainField } from '@/dsp/primitives/grainFields';
 import { createNoiseBand } from '@/dsp/primitives/noiseBand';
@@ -7,7 +8,7 @@ import type { ModelContext, RenderQuantum } from '@/dsp/soundModel';
 
 /** The cloud of air that a wave drives under water, which oscillates as a whole. */
 const SURGE = {
-  level: 0.13,
+  level: 0.137,
   floor: 0.3,
   frequencyHz: 520,
   q: 0.8,
@@ -17,7 +18,7 @@ const SURGE = {
 };
 /** The breaking crest. */
 const CREST = {
-  level: 0.08,
+  level: 0.083,
   floor: 0.2,
   frequencyHz: 1000,
   q: 0.9,
@@ -27,8 +28,8 @@ const CREST = {
 };
 /** Foam that runs up the sand and drains away. */
 const FOAM = {
-  level: 0.016,
-  floor: 0.18,
+  level: 0.021,
+  floor: 0.2,
   frequencyHz: 3200,
   q: 0.5,
   peakDelaySeconds: 1,
@@ -37,7 +38,7 @@ const FOAM = {
 };
 const FOAM_BUBBLES = {
   ratePerSecond: 90,
-  amplitude: 0.07,
+  amplitude: 0.09,
   distanceRatio: 5,
   lowHz: 1200,
   highHz: 6000,
@@ -49,9 +50,9 @@ const TURBULENCE = { tumbleSeconds: 0.45, tumbleDb: 2, splashSeconds: 0.12, spla
 export function createOcean(context: ModelContext): RenderQuantum {
   const { output, random } = context;
   const { quantumSeconds } = output;
-  const surgeBand = createNoiseBand(output, random.drawSeed());
-  const crestBand = createNoiseBand(output, random.drawSeed());
-  const foamBand = createNoiseBand(output, random.drawSeed());
+  const surgeBand = createNoiseBand(output, random);
+  const crestBand = createNoiseBand(output, random);
+  const foamBand = createNoiseBand(output, random);
   const bubbles = createGrainField(output, random, FOAM_BUBBLES, createBubbleSource);
   const tide = createDrift(random, 90, quantumSeconds);
   const tumble = createDrift(random, TURBULENCE.tumbleSeconds, quantumSeconds);
@@ -108,5 +109,6 @@ export function createOcean(context: ModelContext): RenderQuantum {
       pan: foam.pan,
     });
     bubbles.render(foam.level, brightness);
+    limitBus(output);
   };
 }

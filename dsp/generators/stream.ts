@@ -1,4 +1,5 @@
 import { convertDecibelsToGain, interpolateGeometrically } from '@/domain/math';
+import { limitBus } from '@/dsp/limiter';
 import { createDrift } from '@/dsp/primitives/drift';
 import {
   createBubbleSource,
@@ -9,29 +10,35 @@ import { createNoiseBand } from '@/dsp/primitives/noiseBand';
 import type { ModelContext, RenderQuantum } from '@/dsp/soundModel';
 
 /** Countless far bubbles, which merge into noise. */
-const FLOW = { level: 0.03, frequencyHz: 1200, q: 0.9 };
+const FLOW = { level: 0.037, frequencyHz: 820, q: 0.69 };
 /** Pockets of air that fold in behind stones. */
-const GURGLES = { ratePerSecond: 70, amplitude: 0.3, distanceRatio: 5, lowHz: 700, highHz: 2000 };
+const GURGLES = {
+  ratePerSecond: 40,
+  amplitude: 0.24,
+  distanceRatio: 6.1,
+  lowHz: 620,
+  highHz: 2200,
+};
 /** Fine bubbles from the broken surface. */
-const FIZZ = { ratePerSecond: 250, amplitude: 0.35, distanceRatio: 7, lowHz: 1600, highHz: 7500 };
+const FIZZ = { ratePerSecond: 150, amplitude: 0.39, distanceRatio: 7.5, lowHz: 1900, highHz: 9000 };
 /** Water that slaps against stones. */
 const SPLASHES = {
-  ratePerSecond: 50,
-  amplitude: 0.15,
-  distanceRatio: 5,
-  lowHz: 2500,
-  highHz: 8000,
-  q: 1.5,
-  shortestSeconds: 0.001,
-  longestSeconds: 0.005,
+  ratePerSecond: 47,
+  amplitude: 0.14,
+  distanceRatio: 4.3,
+  lowHz: 2200,
+  highHz: 8800,
+  q: 1,
+  shortestSeconds: 0.0013,
+  longestSeconds: 0.0034,
 };
 /** Eddies release their bubbles in groups. */
-const EDDY = { intervalSeconds: 0.08, depth: 0.5 };
+const EDDY = { intervalSeconds: 0.1, depth: 0.66 };
 
 /** Trickle to rushing. */
 export function createStream({ output, random }: ModelContext): RenderQuantum {
   const { quantumSeconds } = output;
-  const flow = createNoiseBand(output, random.drawSeed());
+  const flow = createNoiseBand(output, random);
   const fields = [
     createGrainField(output, random, GURGLES, createBubbleSource),
     createGrainField(output, random, FIZZ, createBubbleSource),
@@ -50,8 +57,9 @@ export function createStream({ output, random }: ModelContext): RenderQuantum {
       type: 'bandPass',
       frequencyHz: FLOW.frequencyHz * brightness,
       q: FLOW.q / brightness,
-      level: FLOW.level * interpolateGeometrically(0.5, 2, intensity) * currentGain,
+      level: FLOW.level * interpolateGeometrically(0.55, 1.7, intensity) * currentGain,
     });
     for (const field of fields) field.render(density, brightness);
+    limitBus(output);
   };
 }

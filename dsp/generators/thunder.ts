@@ -1,4 +1,5 @@
 import { convertDecibelsToGain, interpolate, interpolateGeometrically } from '@/domain/math';
+import { limitBus } from '@/dsp/limiter';
 import { createBusFilter } from '@/dsp/primitives/busFilter';
 import { createDrift } from '@/dsp/primitives/drift';
 import { createGrainField, createImpactSource } from '@/dsp/primitives/grainFields';
@@ -9,7 +10,7 @@ import type { ModelContext, RenderQuantum } from '@/dsp/soundModel';
 
 /** The far end of the lightning channel, and echoes from the land. It never quite stops. */
 const RUMBLE = {
-  level: 0.085,
+  level: 0.12,
   floor: 0.11,
   frequencyHz: 120,
   q: 1.1,
@@ -19,7 +20,7 @@ const RUMBLE = {
 };
 /** The near end of the channel. */
 const ROLL = {
-  level: 0.07,
+  level: 0.13,
   floor: 0.04,
   frequencyHz: 230,
   q: 0.8,
@@ -28,9 +29,17 @@ const ROLL = {
   fallExponent: 2.2,
 };
 /** Shock waves from single segments of the channel, which make the roll rough. */
-const SHOCKS = { ratePerSecond: 70, amplitude: 0.4, distanceRatio: 4, lowHz: 120, highHz: 700 };
+const SHOCKS = { ratePerSecond: 70, amplitude: 0.5, distanceRatio: 4, lowHz: 120, highHz: 700 };
 /** Each bend of the channel that faces the listener sends one peal. */
-const PEAL = { ratePerSecond: 2.2, attackSeconds: 0.025, decaySeconds: 0.35, floor: 0.3 };
+const PEAL = {
+  firstLevel: 0.7,
+  ratePerSecond: 2.6,
+  attackSeconds: 0.05,
+  decaySeconds: 0.3,
+  floor: 0.25,
+};
+/** The storm's own rain, far away. */
+const FAR_RAIN = { level: 0.0018, frequencyHz: 1200, q: 0.3 };
 /** Air absorbs treble. Later sound has travelled farther, so a roll darkens as it decays. */
 const AIR = { darkestHz: 450, brightestHz: 1300 };
 
@@ -38,10 +47,11 @@ const AIR = { darkestHz: 450, brightestHz: 1300 };
 export function createThunder(context: ModelContext): RenderQuantum {
   const { output, random } = context;
   const { quantumSeconds } = output;
-  const rumbleBand = createNoiseBand(output, random.drawSeed());
-  const rollBand = createNoiseBand(output, random.drawSeed());
+  const rumbleBand = createNoiseBand(output, random);
+  const rollBand = createNoiseBand(output, random);
   const shocks = createGrainField(output, random, SHOCKS, createImpactSource);
   const air = createBusFilter(output);
+  const farRain = createNoiseBand(output, random);
   const peals = createPoissonProcess(random, quantumSeconds);
   const storm = createDrift(random, 100, quantumSeconds);
   const echo = createDrift(random, 0.7, quantumSeconds);
@@ -56,7 +66,7 @@ export function createThunder(context: ModelContext): RenderQuantum {
       return {
         attackSeconds: random.drawUniform(1, 1.3) * interpolate(1.4, 1, intensity),
         durationSeconds: random.drawUniform(10, 16),
-        strength: random.drawUniform(0.75, 1) * interpolateGeometrically(0.6, 1, intensity),
+        strength: random.drawUniform(0.85, 1) * interpolateGeometrically(0.64, 1, intensity),
         startPan: random.drawUniform(-0.7, 0.7),
         endPan: random.drawUniform(-0.7, 0.7),
       };
@@ -75,11 +85,16 @@ export function createThunder(context: ModelContext): RenderQuantum {
     const swells = strikes.advance(intensity);
     const rumble = mixSwells(swells, RUMBLE, RUMBLE.floor);
     const roll = mixSwells(swells, ROLL, ROLL.floor);
-    pealTarget *= pealDecay;
-    peals.advance(PEAL.ratePerSecond, startPeal);
+    // No peal starts during the attack, so that the level rises no faster than the swell does.
+    if (swells.some((swell) => swell.ageSeconds < swell.attackSeconds)) {
+      pealTarget = PEAL.firstLevel;
+    } else {
+      pealTarget *= pealDecay;
+      peals.advance(PEAL.ratePerSecond, startPeal);
+    }
     pealLevel += pealSmoothing * (pealTarget - pealLevel);
     const unevenness = PEAL.floor + pealLevel;
-    const stormGain = convertDecibelsToGain(0.7 * storm.advance());
+    const stormGain = convertDecibelsToGain(0.5 * storm.advance());
     const rumbleGain =
       stormGain * Math.sqrt(unevenness) * convertDecibelsToGain(3 * echo.advance());
     const rollGain = stormGain * roll.level * unevenness;
@@ -104,5 +119,7 @@ export function createThunder(context: ModelContext): RenderQuantum {
       type: 'lowPass',
       frequencyHz: brightness * interpolate(AIR.darkestHz, AIR.brightestHz, roll.level),
     });
+    farRain.render({ type: 'bandPass', ...FAR_RAIN });
+    limitBus(output);
   };
 }

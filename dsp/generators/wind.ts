@@ -1,4 +1,5 @@
 import { convertDecibelsToGain, interpolate, interpolateGeometrically } from '@/domain/math';
+import { limitBus } from '@/dsp/limiter';
 import { createDrift } from '@/dsp/primitives/drift';
 import { createNoiseBand } from '@/dsp/primitives/noiseBand';
 import { createSwellSequence, mixSwells } from '@/dsp/primitives/swells';
@@ -6,22 +7,22 @@ import type { ModelContext, RenderQuantum } from '@/dsp/soundModel';
 
 // Levels and frequencies are those at a relative air speed of 1.
 /** Broadband turbulence. */
-const RUSH = { level: 0.08, frequencyHz: 380, q: 0.6 };
+const RUSH = { level: 0.077, frequencyHz: 340, q: 0.6 };
 /** Vortices shed by branches. Their frequency is proportional to the air speed. */
-const HOWL = { level: 0.027, frequencyHz: 480, q: 9 };
+const HOWL = { level: 0.036, frequencyHz: 480, q: 12 };
 /** Leaves, which stir only in the stronger air. */
-const LEAVES = { level: 0.005, frequencyHz: 2600, q: 0.6 };
+const LEAVES = { level: 0.0055, frequencyHz: 2600, q: 0.6 };
 const GUST = { peakDelaySeconds: 0, riseExponent: 2, fallExponent: 1.6 };
-/** A gust never falls below this share of its full strength. */
+/** The air that moves between gusts, relative to a full gust. */
 const LULL_LEVEL = 0.15;
 
 /** Breeze to gale. One air speed drives the level and the pitch of every band. */
 export function createWind(context: ModelContext): RenderQuantum {
   const { output, random } = context;
   const { quantumSeconds } = output;
-  const rush = createNoiseBand(output, random.drawSeed());
-  const howl = createNoiseBand(output, random.drawSeed());
-  const leaves = createNoiseBand(output, random.drawSeed());
+  const rush = createNoiseBand(output, random);
+  const howl = createNoiseBand(output, random);
+  const leaves = createNoiseBand(output, random);
   const weather = createDrift(random, 80, quantumSeconds);
   const largeEddy = createDrift(random, 1.6, quantumSeconds);
   const smallEddy = createDrift(random, 0.35, quantumSeconds);
@@ -50,7 +51,7 @@ export function createWind(context: ModelContext): RenderQuantum {
       0.02 * weather.advance() + 0.08 * largeEddy.advance() + 0.035 * smallEddy.advance();
     const gustiness = (0.72 + 0.7 * Math.tanh(gust.level)) * (1 + turbulence);
     const speed = gustiness * interpolateGeometrically(0.75, 1.33, intensity);
-    const gain = speed * gustiness ** 0.7;
+    const gain = speed ** 0.7 * gustiness;
 
     rush.render({
       type: 'lowPass',
@@ -73,5 +74,6 @@ export function createWind(context: ModelContext): RenderQuantum {
       level: LEAVES.level * gain * gustiness ** 2 * convertDecibelsToGain(2.5 * flutter.advance()),
       pan: gust.pan,
     });
+    limitBus(output);
   };
 }

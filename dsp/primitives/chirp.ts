@@ -8,6 +8,11 @@ export interface Chirp extends Grain {
   getLevel(fraction: number): number;
   /** Amplitude of the second harmonic, relative to the fundamental. */
   harmonicRatio: number;
+  /**
+   * Phase lead of the right channel. A quarter cycle decorrelates the channels and, unlike a time
+   * difference, cannot cancel a pure tone on a mono speaker.
+   */
+  stereoPhaseRadians: number;
 }
 
 /** The contour and the envelope are followed in linear segments of this length. */
@@ -17,7 +22,7 @@ const MAXIMUM_FREQUENCY_RATIO = 0.4;
 /** Adds a tone that follows a pitch contour: a bird's note, a cricket's pulse or a heart sound. */
 export function addChirp(bus: Bus, chirp: Chirp): void {
   const { left, right, sampleRate } = bus;
-  const { startIndex, endIndex, rightOffset, leftGain, rightGain } = placeGrain(
+  const { startIndex, endIndex, leftGain, rightGain } = placeGrain(
     bus,
     chirp,
     chirp.durationSeconds,
@@ -33,7 +38,9 @@ export function addChirp(bus: Bus, chirp: Chirp): void {
   let sine = 0;
   let cosine = Math.sqrt(1 - (rotation * rotation) / 4);
   let level = 0;
-  const harmonicGain = 2 * chirp.harmonicRatio;
+  const { harmonicRatio, stereoPhaseRadians } = chirp;
+  const inPhaseGain = rightGain * Math.cos(stereoPhaseRadians);
+  const quadratureGain = (rightGain * Math.sin(stereoPhaseRadians)) / 2;
 
   let index = startIndex;
   while (index < endIndex) {
@@ -43,10 +50,13 @@ export function addChirp(bus: Bus, chirp: Chirp): void {
     const levelStep = (chirp.getLevel(fraction) - level) / (segmentEndIndex - index);
     for (; index < segmentEndIndex; index++) {
       sine += rotation * cosine;
-      cosine -= rotation * sine;
-      const sample = level * (sine + harmonicGain * (sine * sine - 0.5));
-      left[index] += leftGain * sample;
-      right[index + rightOffset] += rightGain * sample;
+      const nextCosine = cosine - rotation * sine;
+      // The cosine is half a sample out of step with the sine, so two of them are summed.
+      const twiceCosine = cosine + nextCosine;
+      const sample = sine + harmonicRatio * sine * twiceCosine;
+      left[index] += level * leftGain * sample;
+      right[index] += level * (inPhaseGain * sample + quadratureGain * twiceCosine);
+      cosine = nextCosine;
       rotation += rotationStep;
       level += levelStep;
     }

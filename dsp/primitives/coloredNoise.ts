@@ -1,7 +1,8 @@
 import { convertDecibelsToGain } from '@/domain/math';
 
 import type { Bus } from './bus';
-import { expandSeed, WORD_RMS } from './random';
+import type { Random } from './random';
+import { drawNoiseRun, NOISE_MULTIPLIER, NOISE_RMS } from './whiteNoise';
 
 /** A spectrum as the corners of a Bode plot. */
 export interface NoiseSpectrum {
@@ -50,7 +51,7 @@ function designFilter(spectrum: NoiseSpectrum, sampleRate: number): ParallelFilt
       powerGain += (residues[row] * residues[column] * ratio) / (1 - ratio);
     }),
   );
-  const gain = convertDecibelsToGain(spectrum.levelDb) / (WORD_RMS * Math.sqrt(powerGain));
+  const gain = convertDecibelsToGain(spectrum.levelDb) / (NOISE_RMS * Math.sqrt(powerGain));
   return {
     poles,
     weights: residues.map((residue) => residue * gain),
@@ -59,8 +60,7 @@ function designFilter(spectrum: NoiseSpectrum, sampleRate: number): ParallelFilt
 }
 
 /** Stereo white noise through a third-order filter, in one pass over the samples. */
-export function createColoredNoise(bus: Bus, seed: number): ColoredNoise {
-  const words = expandSeed(seed);
+export function createColoredNoise(bus: Bus, random: Random): ColoredNoise {
   let filter: ParallelFilter = { poles: [0, 0, 0], weights: [0, 0, 0], directWeight: 0 };
   let state = [0, 0, 0, 0, 0, 0];
 
@@ -74,27 +74,24 @@ export function createColoredNoise(bus: Bus, seed: number): ColoredNoise {
       const [pole1, pole2, pole3] = filter.poles;
       const [weight1, weight2, weight3] = filter.weights;
       let [left1, left2, left3, right1, right2, right3] = state;
-      let [olderWord, newerWord] = words;
+      const run = drawNoiseRun(random);
+      const { increment } = run;
+      const multiplier = NOISE_MULTIPLIER;
+      let { word } = run;
       for (let index = 0; index < frameCount; index++) {
-        // The xorshift step of random.ts, inline: each half of the word feeds one channel.
-        const shifted = olderWord ^ (olderWord << 10);
-        olderWord = newerWord;
-        newerWord = newerWord ^ (newerWord >>> 10) ^ shifted ^ (shifted >>> 13);
-        const lowerHalf = newerWord << 16;
-        left1 = pole1 * left1 + newerWord;
-        left2 = pole2 * left2 + newerWord;
-        left3 = pole3 * left3 + newerWord;
-        right1 = pole1 * right1 + lowerHalf;
-        right2 = pole2 * right2 + lowerHalf;
-        right3 = pole3 * right3 + lowerHalf;
-        left[index] =
-          weight1 * left1 + weight2 * left2 + weight3 * left3 + directWeight * newerWord;
-        right[index] =
-          weight1 * right1 + weight2 * right2 + weight3 * right3 + directWeight * lowerHalf;
+        word = (word * multiplier + increment) | 0;
+        left1 = pole1 * left1 + word;
+        left2 = pole2 * left2 + word;
+        left3 = pole3 * left3 + word;
+        left[index] = weight1 * left1 + weight2 * left2 + weight3 * left3 + directWeight * word;
+
+        word = (word * multiplier + increment) | 0;
+        right1 = pole1 * right1 + word;
+        right2 = pole2 * right2 + word;
+        right3 = pole3 * right3 + word;
+        right[index] = weight1 * right1 + weight2 * right2 + weight3 * right3 + directWeight * word;
       }
       state = [left1, left2, left3, right1, right2, right3];
-      words[0] = olderWord;
-      words[1] = newerWord;
     },
   };
 }

@@ -1,6 +1,7 @@
 import { type BiquadCoefficients, type BiquadDesign, designBiquad } from './biquad';
 import { type Bus, getPanGain } from './bus';
-import { expandSeed, WORD_RMS } from './random';
+import type { Random } from './random';
+import { drawNoiseRun, NOISE_MULTIPLIER, NOISE_RMS } from './whiteNoise';
 
 export interface NoiseBandParameters extends BiquadDesign {
   /** RMS of each channel at the centre position, whatever the filter's bandwidth. */
@@ -27,9 +28,8 @@ function getPowerGain({ b0, b1, b2, a1, a2 }: BiquadCoefficients): number {
  * Independent noise in each channel, through a gain ramp and a biquad. The three steps share one
  * loop because typed-array access dominates the cost on Hermes.
  */
-export function createNoiseBand(bus: Bus, seed: number): NoiseBand {
-  const words = expandSeed(seed);
-  const state = { left1: 0, left2: 0, right1: 0, right2: 0, leftGain: 0, rightGain: 0 };
+export function createNoiseBand(bus: Bus, random: Random): NoiseBand {
+  let state = { left1: 0, left2: 0, right1: 0, right2: 0, leftGain: 0, rightGain: 0 };
 
   return {
     render(parameters) {
@@ -37,37 +37,34 @@ export function createNoiseBand(bus: Bus, seed: number): NoiseBand {
       const { level, pan = 0 } = parameters;
       const coefficients = designBiquad(parameters, bus.sampleRate);
       const { b0, b1, b2, a1, a2 } = coefficients;
-      const gain = (b0 * level) / (WORD_RMS * Math.sqrt(getPowerGain(coefficients)));
+      const gain = (b0 * level) / (NOISE_RMS * Math.sqrt(getPowerGain(coefficients)));
       const ratio1 = b1 / b0;
       const ratio2 = b2 / b0;
       let { left1, left2, right1, right2, leftGain, rightGain } = state;
       const leftGainStep = (gain * getPanGain(-pan) - leftGain) / frameCount;
       const rightGainStep = (gain * getPanGain(pan) - rightGain) / frameCount;
-      let olderWord = words[0];
-      let newerWord = words[1];
+      const run = drawNoiseRun(random);
+      const { increment } = run;
+      const multiplier = NOISE_MULTIPLIER;
+      let { word } = run;
       for (let index = 0; index < frameCount; index++) {
-        // The xorshift step of random.ts, inline: each half of the word feeds one channel.
-        const shifted = olderWord ^ (olderWord << 10);
-        olderWord = newerWord;
-        newerWord = newerWord ^ (newerWord >>> 10) ^ shifted ^ (shifted >>> 13);
-
-        const leftInput = leftGain * newerWord;
+        word = (word * multiplier + increment) | 0;
+        const leftInput = leftGain * word;
         const leftOutput = leftInput + left1;
         left1 = ratio1 * leftInput - a1 * leftOutput + left2;
         left2 = ratio2 * leftInput - a2 * leftOutput;
         left[index] += leftOutput;
         leftGain += leftGainStep;
 
-        const rightInput = rightGain * (newerWord << 16);
+        word = (word * multiplier + increment) | 0;
+        const rightInput = rightGain * word;
         const rightOutput = rightInput + right1;
         right1 = ratio1 * rightInput - a1 * rightOutput + right2;
         right2 = ratio2 * rightInput - a2 * rightOutput;
         right[index] += rightOutput;
         rightGain += rightGainStep;
       }
-      words[0] = olderWord;
-      words[1] = newerWord;
-      Object.assign(state, { left1, left2, right1, right2, leftGain, rightGain });
+      state = { left1, left2, right1, right2, leftGain, rightGain };
     },
   };
 }

@@ -1,6 +1,7 @@
 import { designBiquad } from './biquad';
 import { type Bus, type Grain, placeGrain } from './bus';
-import { type Random, WORD_RMS } from './random';
+import type { Random } from './random';
+import { drawNoiseRun, NOISE_MULTIPLIER, NOISE_RMS } from './whiteNoise';
 
 export interface NoiseBurst extends Grain {
   frequencyHz: number;
@@ -24,13 +25,15 @@ export function addNoiseBurst(bus: Bus, random: Random, burst: NoiseBurst): void
   const { b0, a1, a2 } = designBiquad({ type: 'bandPass', frequencyHz, q }, sampleRate);
   const decay = Math.exp(-1 / (decaySeconds * sampleRate));
   // The power gain of this band-pass for white noise equals b0.
-  let envelope = Math.sqrt(b0) / WORD_RMS;
-  // A burst is too short to need a long period, so a freshly seeded congruential generator serves.
-  let word = (random.drawFraction() * 2 ** 32) | 0;
+  let envelope = Math.sqrt(b0) / NOISE_RMS;
+  const run = drawNoiseRun(random);
+  const { increment } = run;
+  const multiplier = NOISE_MULTIPLIER;
+  let { word } = run;
   let state1 = 0;
   let state2 = 0;
   for (let index = startIndex; index < endIndex; index++) {
-    word = (word * 1664525 + 1013904223) | 0;
+    word = (word * multiplier + increment) | 0;
     const input = envelope * word;
     const output = input + state1;
     state1 = state2 - a1 * output;

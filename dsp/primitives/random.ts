@@ -15,8 +15,6 @@ export interface Random {
 }
 
 const WORD_RANGE = 2 ** 32;
-/** RMS of a uniformly distributed signed 32-bit word. */
-export const WORD_RMS = WORD_RANGE / Math.sqrt(12);
 const GOLDEN_RATIO_WORD = 0x9e3779b9;
 
 /** The MurmurHash3 finaliser: a bijection on 32 bits in which each input bit affects every other. */
@@ -27,7 +25,7 @@ function hashWord(word: number): number {
 }
 
 /** Hashes the 64 bits of `seed` into two state words, so that close seeds give unrelated output. */
-export function expandSeed(seed: number): [number, number] {
+function expandSeed(seed: number): [number, number] {
   if (!Number.isFinite(seed)) throw new RangeError(`seed must be finite, received ${seed}`);
   const [lowWord, highWord] = new Int32Array(Float64Array.of(seed).buffer);
   const firstWord = hashWord(lowWord ^ hashWord(highWord + GOLDEN_RATIO_WORD));

@@ -25,6 +25,6 @@ export interface BedsideTheme {
 export const bedsideThemes: Record<ScheduleColour | 'plain', BedsideTheme> = {
   plain: { background: palette.black, content: '#f5b896' },
   red: { background: '#290403', content: '#ff8f7d' },
-  yellow: { background: '#6b4e06', content: '#fff0b8' },
-  green: { background: '#12583a', content: '#c4ffdc' },
+  yellow: { background: '#d1ab1f', content: '#1f1600' },
+  green: { background: '#146b43', content: '#c4ffdc' },
 };

@@ -9,7 +9,7 @@ import { CRY_STATUS_ICONS, useCryStatus } from '@/components/nursery/useCryStatu
 import { Icon, type IconName } from '@/components/ui/Icon';
 import { Text } from '@/components/ui/Text';
 import type { ScheduleColour } from '@/domain/nursery';
-import { MINUTE_MS, SECOND_MS } from '@/domain/time';
+import { DAY_MS, MINUTE_MS, SECOND_MS } from '@/domain/time';
 import { useFormatters } from '@/hooks/useFormatters';
 import { useNextWakeMs } from '@/hooks/useNextWakeMs';
 import { useNowMs } from '@/hooks/useNowMs';
@@ -29,13 +29,23 @@ interface BedsideClockProps {
 /** The time, above the active OK-to-wake entry, the next Dawn and the state of cry detection. */
 export function BedsideClock({ fontSize, color, scheduleColour }: BedsideClockProps): ReactElement {
   const { t } = useTranslation();
-  const { formatTime } = useFormatters();
+  const { formatTime, formatWeekday } = useFormatters();
   const showSeconds = useAppStore('bedside', (settings) => settings.showSeconds);
   const isSnoozed = useAppStore('dawn', (alarm) => alarm.snoozedUntil !== null);
   const nowMs = useNowMs(showSeconds ? SECOND_MS : MINUTE_MS);
   const wakeMs = useNextWakeMs();
   const cryStatus = useCryStatus();
   const { x, y } = getBurnInOffset(nowMs);
+
+  function getDawnText(ringMs: number): string {
+    const time = formatTime(ringMs);
+    if (isSnoozed) return t('dawn.snoozedUntil', { time });
+    if (ringMs - nowMs <= DAY_MS) return t('now.nextDawn', { time });
+    return t('now.nextDawnOnDay', {
+      weekday: formatWeekday(new Date(ringMs).getDay(), 'short'),
+      time,
+    });
+  }
 
   return (
     <View style={[styles.block, { transform: [{ translateX: x }, { translateY: y }] }]}>
@@ -58,11 +68,7 @@ export function BedsideClock({ fontSize, color, scheduleColour }: BedsideClockPr
         </View>
       )}
       {wakeMs !== null && (
-        <StatusLine
-          icon="alarm-outline"
-          color={color}
-          text={t(isSnoozed ? 'dawn.snoozedUntil' : 'now.nextDawn', { time: formatTime(wakeMs) })}
-        />
+        <StatusLine icon="alarm-outline" color={color} text={getDawnText(wakeMs)} />
       )}
       {cryStatus !== null && (
         <StatusLine

@@ -27,6 +27,8 @@ const STRIP_WIDTH = { landscape: 340, portrait: 460 };
 /** The width of the widest time, with its period, in font sizes. */
 const CLOCK_WIDTH_EM = { withSeconds: 3.5, withoutSeconds: 3.15 };
 const MAX_CLOCK_HEIGHT_FRACTION = 0.42;
+/** In landscape, the clock leaves this share of the width to the sky's landmarks. */
+const LANDSCAPE_SKY_FRACTION = 0.28;
 const PORTRAIT_TOP_FRACTION = 0.04;
 
 function getContentOpacity(brightness: number): number {
@@ -48,9 +50,9 @@ export function BedsideScreen(): ReactElement {
   const theme = bedsideThemes[scheduleColour ?? 'plain'];
 
   const sidePadding = Math.max(insets.left, insets.right, spacing.lg);
-  const isStripBeside = isPhoneLandscape && strip.isVisible;
   const stripWidth = Math.min(STRIP_WIDTH.landscape, width / 2);
-  const clockWidth = width - 2 * sidePadding - (isStripBeside ? stripWidth : 0);
+  const asideWidth = strip.isVisible ? stripWidth : width * LANDSCAPE_SKY_FRACTION;
+  const clockWidth = width - 2 * sidePadding - (isPhoneLandscape ? asideWidth : 0);
   const clockWidthEm = CLOCK_WIDTH_EM[showSeconds ? 'withSeconds' : 'withoutSeconds'];
   const fontSize = Math.min(clockWidth / clockWidthEm, height * MAX_CLOCK_HEIGHT_FRACTION);
 
@@ -86,7 +88,7 @@ export function BedsideScreen(): ReactElement {
         <View
           style={[
             styles.clock,
-            { opacity },
+            { opacity, width: clockWidth },
             isPhoneLandscape
               ? styles.clockBeside
               : !isShort && { paddingTop: height * PORTRAIT_TOP_FRACTION },
@@ -114,6 +116,6 @@ const styles = StyleSheet.create({
   content: { flexGrow: 1, justifyContent: 'space-between' },
   row: { flexDirection: 'row' },
   clock: { pointerEvents: 'none' },
-  clockBeside: { flex: 1, justifyContent: 'center' },
+  clockBeside: { justifyContent: 'center' },
   strip: { width: '100%', alignSelf: 'center' },
 });

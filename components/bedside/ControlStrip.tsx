@@ -77,13 +77,9 @@ export function ControlStrip({ theme, onInteraction }: ControlStripProps): React
           aria-label={t('bedside.showSeconds')}
           aria-checked={showSeconds}
           onPress={() => bedside.setShowSeconds(!showSeconds)}
-          style={[styles.secondsButton, outline, showSeconds && { backgroundColor: color }]}
+          style={[styles.secondsButton, outline, showSeconds && [fill, { borderColor: color }]]}
         >
-          <Text
-            preset="small"
-            color={showSeconds ? theme.background : color}
-            style={styles.secondsGlyph}
-          >
+          <Text preset="small" color={color} style={styles.secondsGlyph}>
             {SECONDS_GLYPH}
           </Text>
         </Touchable>

@@ -23,9 +23,9 @@ import { useUpdateAlarm } from './useUpdateAlarm';
 import { WakeTime } from './WakeTime';
 
 const TALL_MIN_HEIGHT = 700;
-/** On a tall screen, these put the days on the shore and the sliders in view below them. */
-const TALL_LAYOUT = { shoreOffset: 80, heightOutsidePicture: 414 };
-const COMPACT_PICTURE_FRACTION = 0.45;
+const SHORE_OFFSETS = { tall: 80, compact: -70 };
+/** The header and everything below the shore, at offset 0. It puts the days on the shore. */
+const HEIGHT_OUTSIDE_PICTURE = 334;
 const DIMMING = { on: 0, off: 0.45, behindText: 0.6 };
 
 export function DawnScreen(): ReactElement {
@@ -36,10 +36,8 @@ export function DawnScreen(): ReactElement {
   const updateAlarm = useUpdateAlarm();
   const isEnabled = useAppStore('dawn', (alarm) => alarm.enabled);
   const days = useAppStore('dawn', (alarm) => alarm.days);
-  const isTall = height >= TALL_MIN_HEIGHT;
-  const pictureHeight = isTall
-    ? height - TALL_LAYOUT.heightOutsidePicture
-    : height * COMPACT_PICTURE_FRACTION;
+  const shoreOffset = SHORE_OFFSETS[height >= TALL_MIN_HEIGHT ? 'tall' : 'compact'];
+  const pictureHeight = height - HEIGHT_OUTSIDE_PICTURE - shoreOffset;
   // In these layouts the text reaches down to the bright horizon.
   const isTextOverHorizon = isShort || isLargeText;
   const dimming = isTextOverHorizon ? DIMMING.behindText : DIMMING[isEnabled ? 'on' : 'off'];
@@ -54,12 +52,7 @@ export function DawnScreen(): ReactElement {
           onChange={(enabled) => updateAlarm({ enabled })}
         />
       }
-      background={
-        <DawnSky
-          dimming={dimming}
-          shoreOffset={isTall ? TALL_LAYOUT.shoreOffset - insets.top : 0}
-        />
-      }
+      background={<DawnSky dimming={dimming} shoreOffset={shoreOffset - insets.top} />}
     >
       <View style={[styles.picture, { minHeight: pictureHeight }]}>
         <View>

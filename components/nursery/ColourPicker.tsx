@@ -4,15 +4,12 @@ import { StyleSheet, View } from 'react-native';
 
 import { Text } from '@/components/ui/Text';
 import { Touchable } from '@/components/ui/Touchable';
-import { useLayout } from '@/components/ui/useLayout';
 import { SCHEDULE_COLOURS, type ScheduleColour } from '@/domain/nursery';
 import { applyOpacity, colors, radii, spacing } from '@/theme';
 import { scheduleColors } from '@/theme/night';
 
 import { ColourBadge } from './ColourBadge';
-
-/** Below this width, three labels do not fit side by side in every language. */
-const TILES_MIN_SCREEN_WIDTH = 360;
+import { useIsNarrow } from './useIsNarrow';
 
 interface ColourPickerProps {
   value: ScheduleColour;
@@ -21,8 +18,7 @@ interface ColourPickerProps {
 
 export function ColourPicker({ value, onChange }: ColourPickerProps): ReactElement {
   const { t } = useTranslation();
-  const { width, isLargeText } = useLayout();
-  const isStacked = isLargeText || width < TILES_MIN_SCREEN_WIDTH;
+  const isStacked = useIsNarrow();
   return (
     <View
       role="radiogroup"

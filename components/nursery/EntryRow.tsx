@@ -4,12 +4,12 @@ import { useTranslation } from 'react-i18next';
 import { Icon } from '@/components/ui/Icon';
 import { LinkRow } from '@/components/ui/Row';
 import { Text } from '@/components/ui/Text';
-import { useLayout } from '@/components/ui/useLayout';
 import { useFormatters } from '@/hooks/useFormatters';
 import { colors } from '@/theme';
 
 import { ColourBadge } from './ColourBadge';
 import type { ScheduleSpan } from './scheduleSpans';
+import { useIsNarrow } from './useIsNarrow';
 
 interface EntryRowProps {
   span: ScheduleSpan;
@@ -21,7 +21,7 @@ interface EntryRowProps {
 export function EntryRow({ span, isActive, onPress }: EntryRowProps): ReactElement {
   const { t } = useTranslation();
   const { formatTime } = useFormatters();
-  const { isLargeText } = useLayout();
+  const isNarrow = useIsNarrow();
   const { time, colour, endTime } = span;
   return (
     <LinkRow
@@ -32,11 +32,11 @@ export function EntryRow({ span, isActive, onPress }: EntryRowProps): ReactEleme
           ? t('nursery.activeEntry', { time: formatTime(endTime) })
           : undefined
       }
-      // `value` can wrap below the label, which large text needs.
-      value={isLargeText ? formatTime(time) : undefined}
+      // `value` can wrap below the label, which a narrow row needs.
+      value={isNarrow ? formatTime(time) : undefined}
       trailing={
         <>
-          {!isLargeText && <Text preset="button">{formatTime(time)}</Text>}
+          {!isNarrow && <Text preset="button">{formatTime(time)}</Text>}
           <Icon name="chevron-forward" size={17} color={colors.textSecondary} />
         </>
       }

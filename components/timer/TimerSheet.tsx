@@ -8,6 +8,7 @@ import { ButtonRow } from '@/components/ui/ButtonRow';
 import { Panel } from '@/components/ui/Panel';
 import { Sheet } from '@/components/ui/Sheet';
 import { useCloseScreen } from '@/components/ui/useCloseScreen';
+import { useLayout } from '@/components/ui/useLayout';
 import { MINUTE_MS } from '@/domain/time';
 import { createTimerSchedule, getCountdownSchedule, type TimerSettings } from '@/domain/timer';
 import { useFormatters } from '@/hooks/useFormatters';
@@ -30,6 +31,7 @@ function pickSettings({ durationMin, endMode, fadeMin, floorLevel }: TimerSettin
 export function TimerSheet(): ReactElement {
   const { t } = useTranslation();
   const { formatTime } = useFormatters();
+  const { isLargeText } = useLayout();
   const controllers = useControllers();
   const closeScreen = useCloseScreen();
   const playHaptic = useHaptics();
@@ -71,6 +73,7 @@ export function TimerSheet(): ReactElement {
       title={t('timer.title')}
       subtitle={getSubtitle()}
       isScrimClear
+      isFooterPinned={!isLargeText}
       footer={
         <ButtonRow>
           {isActive && (

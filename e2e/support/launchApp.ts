@@ -42,9 +42,12 @@ export async function launchApp(page: Page, options: LaunchOptions = {}) {
   const data = { ...(isPro && { entitlement: { status: 'pro' } }), ...options.data };
   const storedEntries = Object.entries(data).map(([key, value]) => [
     key,
-    JSON.stringify({ version: 1, data: { ...INITIAL_DATA[key], ...value } }),
+    JSON.stringify({
+      version: 1,
+      data: { ...INITIAL_DATA[key as keyof typeof INITIAL_DATA], ...value },
+    }),
   ]);
-  const items = {
+  const items: Record<string, string> = {
     ...Object.fromEntries(storedEntries),
     ...options.rawData,
     'dev.simulation': JSON.stringify({

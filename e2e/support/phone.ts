@@ -36,17 +36,19 @@ export function attachOutputProbe(page: Page) {
     const connect = AudioNode.prototype.connect;
     AudioNode.prototype.connect = function (target, ...rest) {
       if (target instanceof AudioDestinationNode) {
-        window.outputAnalyser = new AnalyserNode(this.context, { fftSize: 1024 });
+        window.outputAnalyser = new AnalyserNode(this.context, { fftSize: 32768 });
         connect.call(this, window.outputAnalyser);
       }
       return connect.call(this, target, ...rest);
     };
-    window.getOutputLevel = () => {
-      if (window.outputAnalyser?.context.state !== 'running') return 0;
-      const samples = new Float32Array(1024);
-      window.outputAnalyser.getFloatTimeDomainData(samples);
-      return Math.hypot(...samples) / Math.sqrt(samples.length);
+    window.readOutput = () => {
+      const samples = new Float32Array(32768);
+      if (window.outputAnalyser?.context.state === 'running') {
+        window.outputAnalyser.getFloatTimeDomainData(samples);
+      }
+      return samples;
     };
+    window.getOutputLevel = () => Math.hypot(...readOutput().subarray(-1024)) / Math.sqrt(1024);
   }`);
 }
 

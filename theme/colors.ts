@@ -13,7 +13,7 @@ export const colors = {
   card: palette.navy650,
   scrim: applyOpacity(palette.black, 0.6),
   /** Backs a control or a badge that sits on a picture. */
-  glass: applyOpacity(palette.navy700, 0.8),
+  glass: applyOpacity(palette.navy700, 0.9),
 
   panel: applyOpacity(palette.white, 0.06),
   control: applyOpacity(palette.white, 0.08),

@@ -15,8 +15,6 @@ import { colors, radii, spacing } from '@/theme';
 import { IntensitySlider, VolumeSlider } from './LayerSliders';
 import { SwipeToRemove } from './SwipeToRemove';
 
-const NARROW_MAX_WIDTH = 350;
-
 interface LayerRowProps {
   soundId: SoundId;
   isRemovable: boolean;
@@ -28,7 +26,7 @@ export const LayerRow = memo(function LayerRow({
 }: LayerRowProps): ReactElement {
   const { t } = useTranslation();
   const { mixer } = useControllers();
-  const { width, isLargeText } = useLayout();
+  const { isNarrow, isLargeText } = useLayout();
   const playHaptic = useHaptics();
   const sound = t(`sounds.${soundId}.name`);
   const removeLayer = useCallback(() => {
@@ -41,7 +39,7 @@ export const LayerRow = memo(function LayerRow({
         {!isLargeText && (
           <PictureFrame
             radius={radii.sm}
-            style={[styles.thumbnail, width <= NARROW_MAX_WIDTH && styles.narrowThumbnail]}
+            style={[styles.thumbnail, isNarrow && styles.narrowThumbnail]}
           >
             <SoundThumbnail soundId={soundId} style={StyleSheet.absoluteFill} />
           </PictureFrame>

@@ -15,7 +15,8 @@ import { colors, spacing } from '@/theme';
 
 /** Longer end labels, or a narrower screen, would leave too little track between them. */
 const INLINE_LABELS_MAX_LENGTH = 17;
-const INLINE_LABELS_MIN_WIDTH = 360;
+const VALUE_WIDTH = 42;
+const MAX_VALUE_SCALE = 1.5;
 
 function useLayerSlider(
   soundId: SoundId,
@@ -48,8 +49,17 @@ export function VolumeSlider({ soundId }: { soundId: SoundId }): ReactElement {
         style={styles.slider}
       />
       {/* A fixed width, so that the track does not change length under the finger. */}
-      <View aria-hidden style={[styles.value, { width: 40 * Math.min(fontScale, 2) }]}>
-        <Text preset="caption" color={light} isTabular numberOfLines={1}>
+      <View
+        aria-hidden
+        style={[styles.value, { width: VALUE_WIDTH * Math.min(fontScale, MAX_VALUE_SCALE) }]}
+      >
+        <Text
+          preset="caption"
+          color={light}
+          isTabular
+          numberOfLines={1}
+          maxFontSizeMultiplier={MAX_VALUE_SCALE}
+        >
           {sliderProps.valueText}
         </Text>
       </View>
@@ -59,14 +69,12 @@ export function VolumeSlider({ soundId }: { soundId: SoundId }): ReactElement {
 
 export function IntensitySlider({ soundId }: { soundId: SoundId }): ReactElement {
   const { t } = useTranslation();
-  const { width, isLargeText } = useLayout();
+  const { isNarrow, isLargeText } = useLayout();
   const sliderProps = useLayerSlider(soundId, 'intensity');
   const low = t(`sounds.${soundId}.low`);
   const high = t(`sounds.${soundId}.high`);
   const areLabelsInline =
-    !isLargeText &&
-    width >= INLINE_LABELS_MIN_WIDTH &&
-    low.length + high.length <= INLINE_LABELS_MAX_LENGTH;
+    !isLargeText && !isNarrow && low.length + high.length <= INLINE_LABELS_MAX_LENGTH;
   const slider = (
     <Slider
       {...sliderProps}

@@ -6,6 +6,7 @@ import { Banner } from '@/components/ui/Banner';
 import { Button } from '@/components/ui/Button';
 import { ButtonRow } from '@/components/ui/ButtonRow';
 import { Sheet } from '@/components/ui/Sheet';
+import { useLayout } from '@/components/ui/useLayout';
 import { useActiveSoundIds } from '@/hooks/useActiveMix';
 import { usePreviewEndMs } from '@/hooks/useCountdowns';
 import { useIsUnlocked } from '@/hooks/useEntitlement';
@@ -21,6 +22,7 @@ const CONFIRMATION_DURATION_MS = 4000;
 export function MixerSheet(): ReactElement {
   const { t } = useTranslation();
   const { mixer } = useControllers();
+  const { isLargeText } = useLayout();
   const soundIds = useActiveSoundIds();
   const isUnlocked = useIsUnlocked();
   const isPreviewing = usePreviewEndMs() !== null;
@@ -69,6 +71,7 @@ export function MixerSheet(): ReactElement {
       maxHeightFraction={MIXER_MAX_HEIGHT_FRACTION}
       isScrimClear
       footer={footer}
+      isFooterPinned={!isLargeText}
     >
       {isPreviewing && <Banner message={t('mixer.previewNote')} />}
       {soundIds.map((soundId) => (

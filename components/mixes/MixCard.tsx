@@ -39,7 +39,7 @@ export const MixCard = memo(function MixCard({
   onAction,
 }: MixCardProps): ReactElement {
   const { t } = useTranslation();
-  const { isLargeText } = useLayout();
+  const { isLargeText, isNarrow } = useLayout();
   const soundNames = listSoundNames(t, mix.layers);
   const label = `${mix.name}, ${soundNames}`;
   return (
@@ -54,7 +54,7 @@ export const MixCard = memo(function MixCard({
         >
           <PictureFrame
             radius={radii.sm}
-            style={isLargeText ? styles.smallThumbnail : styles.thumbnail}
+            style={isLargeText || isNarrow ? styles.smallThumbnail : styles.thumbnail}
           >
             <MixThumbnail layers={mix.layers} style={StyleSheet.absoluteFill} />
             {isLocked && <TileBadge kind="locked" size={24} inset={5} />}
@@ -113,6 +113,6 @@ const styles = StyleSheet.create({
   row: { flexDirection: 'row', alignItems: 'center', gap: spacing.xs },
   playTarget: { flex: 1, flexDirection: 'row', alignItems: 'center', gap: spacing.md + 2 },
   thumbnail: { width: 88, height: 88 },
-  smallThumbnail: { width: 56, height: 56 },
+  smallThumbnail: { width: 64, height: 64 },
   text: { flex: 1 },
 });

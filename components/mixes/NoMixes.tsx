@@ -13,7 +13,7 @@ import { useIsUnlocked } from '@/hooks/useEntitlement';
 import { openProSheet } from '@/hooks/useProNavigation';
 
 /** The empty state with Pro, and the explanation of saved mixes without it. */
-export function NoMixes(): ReactElement {
+export function NoMixes({ hasMiniPlayer }: { hasMiniPlayer: boolean }): ReactElement {
   const { t } = useTranslation();
   const { columnStyle } = useTabColumn();
   const isUnlocked = useIsUnlocked();
@@ -23,7 +23,7 @@ export function NoMixes(): ReactElement {
         <TabTitle title={t('tabs.mixes')} />
       </View>
     ),
-    bottomPadding: MINI_PLAYER_CLEARANCE,
+    bottomPadding: hasMiniPlayer ? MINI_PLAYER_CLEARANCE : undefined,
   };
   return isUnlocked ? (
     <SkyMessage {...layoutProps} title={t('mixes.emptyTitle')} message={t('mixes.emptyMessage')}>

@@ -6,7 +6,7 @@ import { Text } from '@/components/ui/Text';
 import { applyOpacity, colors, sizes, spacing } from '@/theme';
 
 const FADE_HEIGHT = 72;
-const SCRIM_COLOR = applyOpacity(colors.ground, 0.86);
+const SCRIM_COLOR = applyOpacity(colors.ground, 0.8);
 
 interface SkyMessageProps {
   title: string;

@@ -7,8 +7,8 @@ import { useLayout } from '@/components/ui/useLayout';
 import { applyOpacity, colors, spacing } from '@/theme';
 
 import { AccessCard } from './AccessCard';
-import { CapNote, StatusPills } from './StatusPills';
 import { NowTitle } from './NowTitle';
+import { CapNote, StatusPills } from './StatusPills';
 import { TimerChip } from './TimerChip';
 import { TransportControls } from './TransportControls';
 import { VolumePill } from './VolumePill';
@@ -19,41 +19,44 @@ const SCRIM_COLORS = [applyOpacity(colors.ground, 0), applyOpacity(colors.ground
 
 /** The name at the top, the controls at the bottom, and the landscape between them. */
 export function NowScreen(): ReactElement {
-  const { isPhoneLandscape, isShort } = useLayout();
+  const { isPhoneLandscape, isCompactHeight } = useLayout();
   const { topInset, columnStyle } = useTabColumn(
     isPhoneLandscape ? MAX_LANDSCAPE_WIDTH : MAX_PORTRAIT_WIDTH,
   );
   return (
     <View style={[styles.root, { paddingTop: topInset }]}>
       <LinearGradient colors={SCRIM_COLORS} style={styles.scrim} />
+      {/* Only this part scrolls, so that Play is always in reach. */}
       <ScrollView
         alwaysBounceVertical={false}
-        contentContainerStyle={[styles.content, columnStyle, isShort && styles.shortContent]}
+        contentContainerStyle={[
+          styles.header,
+          columnStyle,
+          isCompactHeight && styles.compactHeader,
+        ]}
       >
-        <View style={styles.group}>
-          <NowTitle />
-          <StatusPills />
-          <AccessCard />
-        </View>
-        <View style={styles.group}>
-          <CapNote />
-          {isPhoneLandscape ? (
+        <NowTitle />
+        <StatusPills />
+        <AccessCard />
+      </ScrollView>
+      <View style={[styles.controls, columnStyle, isCompactHeight && styles.compactControls]}>
+        <CapNote />
+        {isPhoneLandscape ? (
+          <View style={styles.line}>
+            <TransportControls />
+            <TimerChip />
+            <VolumePill />
+          </View>
+        ) : (
+          <>
+            <TransportControls />
             <View style={styles.line}>
-              <TransportControls />
               <TimerChip />
               <VolumePill />
             </View>
-          ) : (
-            <>
-              <TransportControls />
-              <View style={styles.line}>
-                <TimerChip />
-                <VolumePill />
-              </View>
-            </>
-          )}
-        </View>
-      </ScrollView>
+          </>
+        )}
+      </View>
     </View>
   );
 }
@@ -61,15 +64,10 @@ export function NowScreen(): ReactElement {
 const styles = StyleSheet.create({
   root: { flex: 1 },
   scrim: { position: 'absolute', start: 0, end: 0, bottom: 0, height: '22%' },
-  content: {
-    flexGrow: 1,
-    justifyContent: 'space-between',
-    gap: spacing.md,
-    paddingTop: spacing.xxl,
-    paddingBottom: spacing.md,
-  },
-  shortContent: { paddingTop: spacing.md, paddingBottom: spacing.xs },
-  group: { gap: spacing.md },
+  header: { gap: spacing.md, paddingTop: spacing.xl, paddingBottom: spacing.sm },
+  compactHeader: { gap: spacing.sm, paddingTop: spacing.md },
+  controls: { gap: spacing.md, paddingTop: spacing.xs, paddingBottom: spacing.md },
+  compactControls: { paddingBottom: spacing.sm },
   line: {
     flexDirection: 'row',
     flexWrap: 'wrap',

@@ -6,6 +6,9 @@ import { Text } from '@/components/ui/Text';
 import { useActiveMixNames, useIsPlaying } from '@/hooks/useActiveMix';
 import { colors, spacing } from '@/theme';
 
+/** A longer name is set smaller, so that it leaves the sky in view. */
+const SHORT_NAME_MAX_LENGTH = 22;
+
 export function NowTitle(): ReactElement {
   const { t } = useTranslation();
   const { name, soundNames } = useActiveMixNames();
@@ -22,7 +25,11 @@ export function NowTitle(): ReactElement {
       >
         {soundNames === name ? status : soundNames}
       </Text>
-      <Text role="heading" preset="display" isCentered numberOfLines={3}>
+      <Text
+        role="heading"
+        preset={name.length > SHORT_NAME_MAX_LENGTH ? 'heading' : 'display'}
+        isCentered
+      >
         {name}
       </Text>
     </View>

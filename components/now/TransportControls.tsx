@@ -16,16 +16,15 @@ import { PlayButton } from './PlayButton';
 const SIDE_BUTTON_SIZE = 56;
 const PLAY_SIZE = 96;
 const COMPACT_PLAY_SIZE = 80;
-const COMPACT_MAX_HEIGHT = 600;
 const BADGE_SIZE = 22;
 
 export function TransportControls(): ReactElement {
   const { t } = useTranslation();
-  const isCompact = useLayout().height <= COMPACT_MAX_HEIGHT;
+  const { isCompactHeight } = useLayout();
   const layerCount = useActiveSoundIds().length;
   const isUnlocked = useIsUnlocked();
   return (
-    <View style={[styles.row, isCompact && styles.compactRow]}>
+    <View style={[styles.row, isCompactHeight && styles.compactRow]}>
       <IconButton
         icon="layers-outline"
         variant="glass"
@@ -39,7 +38,7 @@ export function TransportControls(): ReactElement {
           </Text>
         </View>
       </IconButton>
-      <PlayButton size={isCompact ? COMPACT_PLAY_SIZE : PLAY_SIZE} />
+      <PlayButton size={isCompactHeight ? COMPACT_PLAY_SIZE : PLAY_SIZE} />
       <IconButton
         icon="bed-outline"
         variant="glass"

@@ -7,7 +7,6 @@ import { MixThumbnail } from '@/components/sky/Thumbnails';
 import { IconButton } from '@/components/ui/IconButton';
 import { Text } from '@/components/ui/Text';
 import { Touchable } from '@/components/ui/Touchable';
-import { useLayout } from '@/components/ui/useLayout';
 import { useActiveMixNames, useIsPlaying } from '@/hooks/useActiveMix';
 import { useActiveSelection } from '@/hooks/useActiveSelection';
 import { usePreviewEndMs, useTimerEndMs } from '@/hooks/useCountdowns';
@@ -29,7 +28,6 @@ export const MINI_PLAYER_CLEARANCE = 96;
 
 export function MiniPlayer(): ReactElement | null {
   const { t } = useTranslation();
-  const { isPhoneLandscape } = useLayout();
   const { name, soundNames } = useActiveMixNames();
   const { togglePlayback } = usePlayActions();
   const isPlaying = useIsPlaying();
@@ -44,7 +42,7 @@ export function MiniPlayer(): ReactElement | null {
   const description = soundNames === name ? status : soundNames;
   const detail = previewEndMs === null ? description : t('now.previewTitle');
   return (
-    <View style={[styles.dock, isPhoneLandscape && styles.landscapeDock]}>
+    <View style={styles.dock}>
       <View style={styles.bar}>
         <Touchable
           aria-label={`${name}, ${detail}`}
@@ -110,7 +108,6 @@ const styles = StyleSheet.create({
     paddingHorizontal: spacing.md,
     paddingBottom: spacing.sm,
   },
-  landscapeDock: { maxWidth: 400 },
   bar: {
     flexDirection: 'row',
     alignItems: 'center',

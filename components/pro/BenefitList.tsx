@@ -4,6 +4,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { Icon } from '@/components/ui/Icon';
 import { Text } from '@/components/ui/Text';
+import { useLayout } from '@/components/ui/useLayout';
 import { colors, spacing } from '@/theme';
 
 const BENEFITS = [
@@ -16,16 +17,19 @@ const BENEFITS = [
 
 export function BenefitList({ isOwned }: { isOwned: boolean }): ReactElement {
   const { t } = useTranslation();
+  const { isCompactHeight } = useLayout();
   return (
-    <View role="list" style={styles.list}>
+    <View role="list" style={{ gap: isCompactHeight ? spacing.sm : spacing.md }}>
       {BENEFITS.map(({ icon, textKey }) => (
         <View key={textKey} role="listitem" style={styles.item}>
           <Icon
             name={isOwned ? 'checkmark-circle' : icon}
-            size={21}
+            size={isCompactHeight ? 18 : 21}
             color={isOwned ? colors.success : colors.selection}
           />
-          <Text style={styles.text}>{t(textKey)}</Text>
+          <Text preset={isCompactHeight ? 'caption' : 'body'} style={styles.text}>
+            {t(textKey)}
+          </Text>
         </View>
       ))}
     </View>
@@ -33,7 +37,6 @@ export function BenefitList({ isOwned }: { isOwned: boolean }): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  list: { gap: spacing.md },
   item: { flexDirection: 'row', alignItems: 'center', gap: spacing.md + 2 },
   text: { flex: 1 },
 });

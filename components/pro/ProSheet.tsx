@@ -7,6 +7,7 @@ import { Sheet } from '@/components/ui/Sheet';
 import { Text } from '@/components/ui/Text';
 import { useAnnouncement } from '@/components/ui/useAnnouncement';
 import { useCloseScreen } from '@/components/ui/useCloseScreen';
+import { useLayout } from '@/components/ui/useLayout';
 import { useHaptics } from '@/hooks/useHaptics';
 import { useAppStore, useControllers } from '@/hooks/useRuntime';
 import { colors, spacing } from '@/theme';
@@ -16,9 +17,12 @@ import { ProHero } from './ProHero';
 import { PurchaseActions } from './PurchaseActions';
 import { useTrialEndText } from './useTrialEndText';
 
+const TWO_COLUMN_WIDTH = 720;
+
 export function ProSheet(): ReactElement {
   const { t } = useTranslation();
   const { entitlement } = useControllers();
+  const { isCompactHeight, isPhoneLandscape } = useLayout();
   const closeScreen = useCloseScreen();
   const playHaptic = useHaptics();
   const trialEnd = useTrialEndText();
@@ -44,31 +48,40 @@ export function ProSheet(): ReactElement {
     if (isConfirmed) playHaptic('success');
   }, [isConfirmed, playHaptic]);
 
+  const actions = isConfirmed ? (
+    <Button label={t('pro.continue')} onPress={closeScreen} />
+  ) : (
+    <PurchaseActions />
+  );
   return (
     <Sheet
       title={t('pro.name')}
       hero={<ProHero />}
-      isFullHeight
-      footer={
-        isConfirmed ? (
-          <Button label={t('pro.continue')} onPress={closeScreen} />
-        ) : (
-          <PurchaseActions />
-        )
-      }
+      maxWidth={isPhoneLandscape ? TWO_COLUMN_WIDTH : undefined}
+      footer={isPhoneLandscape ? undefined : actions}
     >
-      <View style={styles.titles}>
-        <Text preset="overline" color={colors.warm}>
-          {t('pro.name')}
-        </Text>
-        <Text role="heading" preset="title">
-          {confirmation?.headline ?? t('pro.headline')}
-        </Text>
-        {confirmation && <Text color={colors.textSecondary}>{confirmation.message}</Text>}
+      <View style={styles.columns}>
+        <View style={styles.column}>
+          <View style={styles.titles}>
+            <Text preset="overline" color={colors.warm}>
+              {t('pro.name')}
+            </Text>
+            <Text role="heading" preset={isCompactHeight ? 'heading' : 'title'}>
+              {confirmation?.headline ?? t('pro.headline')}
+            </Text>
+            {confirmation && <Text color={colors.textSecondary}>{confirmation.message}</Text>}
+          </View>
+          <BenefitList isOwned={isConfirmed} />
+        </View>
+        {isPhoneLandscape && <View style={[styles.column, styles.actions]}>{actions}</View>}
       </View>
-      <BenefitList isOwned={isConfirmed} />
     </Sheet>
   );
 }
 
-const styles = StyleSheet.create({ titles: { gap: spacing.xxs } });
+const styles = StyleSheet.create({
+  columns: { flexDirection: 'row', gap: spacing.xxl },
+  column: { flex: 1, gap: spacing.sm },
+  titles: { gap: spacing.xxs, marginBottom: spacing.xs },
+  actions: { justifyContent: 'flex-end' },
+});

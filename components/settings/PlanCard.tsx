@@ -97,6 +97,6 @@ const styles = StyleSheet.create({
     gap: spacing.md,
     padding: spacing.lg,
   },
-  text: { flexGrow: 1, flexShrink: 1, flexBasis: 170 },
+  text: { flexGrow: 1, flexShrink: 1, flexBasis: 160 },
   button: { maxWidth: '100%' },
 });

@@ -1,9 +1,10 @@
 import { LinearGradient } from 'expo-linear-gradient';
-import type { ReactElement } from 'react';
+import { type ReactElement, use } from 'react';
 import { ActivityIndicator, type StyleProp, StyleSheet, type ViewStyle } from 'react-native';
 
 import { colors, radii, sizes, spacing } from '@/theme';
 
+import { IsInButtonRowContext } from './ButtonRow';
 import { Icon, type IconName } from './Icon';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
@@ -40,6 +41,7 @@ export function Button({
   style,
 }: ButtonProps): ReactElement {
   const { content, fill, border } = VARIANTS[variant];
+  const isInRow = use(IsInButtonRowContext);
   return (
     <Touchable
       aria-label={label}
@@ -50,6 +52,7 @@ export function Button({
       style={[
         styles.button,
         isCompact && styles.compact,
+        isInRow && styles.inRow,
         { backgroundColor: fill, borderColor: border },
         variant === 'primary' && styles.borderless,
         style,
@@ -77,13 +80,14 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     justifyContent: 'center',
     gap: spacing.sm,
-    paddingHorizontal: spacing.xl,
+    paddingHorizontal: spacing.xxl,
     paddingVertical: spacing.sm,
     borderRadius: radii.lg,
     borderWidth: 1,
     overflow: 'hidden',
   },
   compact: { minHeight: sizes.touchTarget, paddingHorizontal: spacing.lg },
+  inRow: { paddingHorizontal: spacing.md, gap: spacing.xs + 2 },
   borderless: { borderWidth: 0 },
   label: { flexShrink: 1 },
 });

@@ -15,6 +15,8 @@ import { useLayout } from './useLayout';
 import { useSheetMotion } from './useSheetMotion';
 
 const FULL_HEIGHT = 800;
+/** The header does not scroll, so it grows less than the content. */
+const MAX_SUBTITLE_SCALE = 1.4;
 
 interface SheetProps {
   title: string;
@@ -29,6 +31,7 @@ interface SheetProps {
   isFullHeight?: boolean;
   /** The share of the screen's height that the sheet may take, when the screen is not short. */
   maxHeightFraction?: number;
+  maxWidth?: number;
   /** Leaves the screen behind undimmed. */
   isScrimClear?: boolean;
   children: ReactNode;
@@ -46,6 +49,7 @@ export function Sheet({
   isFooterPinned = false,
   isFullHeight = false,
   maxHeightFraction = 1,
+  maxWidth = sizes.maxContentWidth,
   isScrimClear = false,
   children,
 }: SheetProps): ReactElement {
@@ -72,6 +76,7 @@ export function Sheet({
         onAccessibilityEscape={dismiss}
         style={[
           styles.sheet,
+          { maxWidth },
           isFullHeight && { height: FULL_HEIGHT },
           !isShort && { maxHeight: height * maxHeightFraction },
           sheetStyle,
@@ -94,7 +99,11 @@ export function Sheet({
                   </Text>
                 )}
                 {subtitle !== undefined && (
-                  <Text preset="caption" color={colors.textSecondary}>
+                  <Text
+                    preset="caption"
+                    color={colors.textSecondary}
+                    maxFontSizeMultiplier={MAX_SUBTITLE_SCALE}
+                  >
                     {subtitle}
                   </Text>
                 )}
@@ -134,7 +143,6 @@ const styles = StyleSheet.create({
   sheet: {
     flexShrink: 1,
     width: '100%',
-    maxWidth: sizes.maxContentWidth,
     borderTopLeftRadius: radii.lg,
     borderTopRightRadius: radii.lg,
     backgroundColor: colors.background,

@@ -4,7 +4,7 @@ import { createBiquad, designBiquad } from '@/dsp/primitives/biquad';
 export const ANALYSIS_SAMPLE_RATE = 8_000;
 /** 32 ms: long enough to resolve the harmonics of a cry, short enough to follow its pitch. */
 export const WINDOW_SAMPLE_COUNT = 256;
-const HOP_SAMPLE_COUNT = 160;
+const HOP_SAMPLE_COUNT = 128;
 export const FRAME_SECONDS = HOP_SAMPLE_COUNT / ANALYSIS_SAMPLE_RATE;
 
 const ANTI_ALIAS_CUTOFF_HZ = 3_400;

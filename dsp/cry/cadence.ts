@@ -1,0 +1,67 @@
+import type { CrySensitivity } from '@/domain/nursery';
+
+import type { Burst } from './bursts';
+
+/** The usual fundamental of an infant's cry. Adult speech lies below it, and most meows above. */
+export const CRY_BAND_HZ = { minimum: 300, maximum: 600 };
+
+/** Longer than a bark or a syllable of laughter, and no longer than one breath. */
+const CRY_BURST_SECONDS = { minimum: 0.14, maximum: 4 };
+/** Half a semitone. Beeps, horns and motors hold their pitch. */
+const MINIMUM_PITCH_RANGE_CENTS = 50;
+const MINIMUM_BAND_EXCESS_DB = 1;
+const CADENCE_WINDOW_SECONDS = 8;
+
+interface Thresholds {
+  /** A rougher contour is noise, and counts neither as a cry nor against one. */
+  maximumRoughnessCents: number;
+  minimumCryBurstCount: number;
+  /** How much other pitched sound one cry burst outweighs. Speech and music exceed it. */
+  otherSecondsPerCryBurst: number;
+}
+
+const THRESHOLDS: Record<CrySensitivity, Thresholds> = {
+  low: { maximumRoughnessCents: 35, minimumCryBurstCount: 3, otherSecondsPerCryBurst: 0.4 },
+  medium: { maximumRoughnessCents: 38, minimumCryBurstCount: 2, otherSecondsPerCryBurst: 0.75 },
+  high: { maximumRoughnessCents: 50, minimumCryBurstCount: 2, otherSecondsPerCryBurst: 2 },
+};
+
+function isWithin(value: number, range: { minimum: number; maximum: number }): boolean {
+  return value >= range.minimum && value <= range.maximum;
+}
+
+function isCryBurst(burst: Burst): boolean {
+  return (
+    isWithin(burst.medianPitchHz, CRY_BAND_HZ) &&
+    isWithin(burst.voicedSeconds, CRY_BURST_SECONDS) &&
+    burst.pitchRangeCents >= MINIMUM_PITCH_RANGE_CENTS &&
+    burst.peakBandExcessDb >= MINIMUM_BAND_EXCESS_DB
+  );
+}
+
+/**
+ * Returns a function that takes each burst as it ends. It returns true for a cry burst when cry
+ * bursts have recurred and outweigh the other pitched sound in the window.
+ */
+export function createCadenceDetector(
+  sensitivity: CrySensitivity,
+): (burst: Burst, endSeconds: number) => boolean {
+  const { maximumRoughnessCents, minimumCryBurstCount, otherSecondsPerCryBurst } =
+    THRESHOLDS[sensitivity];
+  let history: { burst: Burst; endSeconds: number }[] = [];
+
+  return (burst, endSeconds) => {
+    if (burst.pitchRoughnessCents > maximumRoughnessCents) return false;
+    history = history.filter((entry) => entry.endSeconds > endSeconds - CADENCE_WINDOW_SECONDS);
+    history.push({ burst, endSeconds });
+    if (!isCryBurst(burst)) return false;
+
+    const otherBursts = history.map((entry) => entry.burst).filter((other) => !isCryBurst(other));
+    const otherSeconds = otherBursts.reduce((sum, other) => sum + other.voicedSeconds, 0);
+    const cryBurstCount = history.length - otherBursts.length;
+    return (
+      cryBurstCount >= minimumCryBurstCount &&
+      otherSeconds <= cryBurstCount * otherSecondsPerCryBurst
+    );
+  };
+}

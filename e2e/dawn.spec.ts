@@ -64,19 +64,24 @@ test('an impossible time is refused and the editor stays open', async ({ page })
   await expect(getDialog(page, 'Wake time')).toContainText('Enter a minute from 0 to 59');
 });
 
-test.describe('on a British device', () => {
-  test.use({ locale: 'en-GB' });
+test.describe('on a device with British preferences', () => {
+  test.beforeEach(async ({ page }) => {
+    await openDawn(page);
+    // Chromium reports neither preference to expo-localization.
+    await page.evaluate(() => {
+      const preferences = { languageTags: ['en-GB'], uses24HourClock: true, firstWeekday: 1 };
+      phone.services.deviceLocale.getPreferences = () => preferences;
+    });
+    await returnToForeground(page);
+  });
 
   test('the wake time uses the 24-hour clock', async ({ page }) => {
-    await openDawn(page);
     await typeWakeTime(page, '19', '5');
 
     await expect(getButton(page, 'Wake time, 19:05')).toBeVisible();
   });
 
   test('the week starts on Monday', async ({ page }) => {
-    await openDawn(page);
-
     await expect(page.getByRole('checkbox').first()).toHaveAccessibleName('Monday');
   });
 });

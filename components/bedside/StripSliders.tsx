@@ -51,7 +51,7 @@ const styles = StyleSheet.create({
     flexBasis: 140,
     flexDirection: 'row',
     alignItems: 'center',
-    gap: spacing.xs,
+    gap: spacing.sm,
   },
   slider: { flex: 1 },
 });

@@ -12,7 +12,7 @@ import { createCurveGeometry, END_X } from './curveGeometry';
 import { CurvePlot } from './CurvePlot';
 
 /** The width of a clock time on the axis, in the units of `CurvePoint.x`. */
-const TICK_WIDTH = 0.18;
+const TICK_WIDTHS = { regular: 0.18, largeText: 0.4 };
 
 interface VolumeCurveProps {
   settings: TimerSettings;
@@ -31,6 +31,7 @@ export function VolumeCurve({ settings, startMs, nowMs }: VolumeCurveProps): Rea
   const percent = formatPercent(settings.floorLevel);
   const times = { start: formatTime(fadeStartMs), end: formatTime(endMs) };
   const hasFadeTick = geometry.fadeStartX > 0 && !isLargeText;
+  const tickWidth = TICK_WIDTHS[isLargeText ? 'largeText' : 'regular'];
   const firstTickX = hasFadeTick ? geometry.fadeStartX : END_X;
 
   return (
@@ -52,21 +53,21 @@ export function VolumeCurve({ settings, startMs, nowMs }: VolumeCurveProps): Rea
       </View>
       <CurvePlot geometry={geometry} />
       <View style={styles.axis}>
-        <View style={[styles.start, { flex: firstTickX - TICK_WIDTH / 2 }]}>
+        <View style={[styles.start, { flex: firstTickX - tickWidth / 2 }]}>
           <AxisLabel text={t('timer.curveNow')} />
         </View>
         {hasFadeTick && (
           <>
-            <View style={styles.tick}>
+            <View style={[styles.tick, { flex: tickWidth }]}>
               <AxisLabel text={getClockParts(fadeStartMs).clock} />
             </View>
-            <View style={{ flex: END_X - firstTickX - TICK_WIDTH }} />
+            <View style={{ flex: END_X - firstTickX - tickWidth }} />
           </>
         )}
-        <View style={isLargeText ? undefined : styles.tick}>
+        <View style={[styles.tick, { flex: tickWidth }]}>
           <AxisLabel text={getClockParts(endMs).clock} />
         </View>
-        <View style={[styles.end, { flex: 1 - END_X - TICK_WIDTH / 2 }]}>
+        <View style={[styles.end, { flex: 1 - END_X - tickWidth / 2 }]}>
           {!isLargeText && <AxisLabel text={t('timer.curveMorning')} />}
         </View>
       </View>
@@ -92,6 +93,6 @@ const styles = StyleSheet.create({
   },
   axis: { flexDirection: 'row' },
   start: { alignItems: 'flex-start' },
-  tick: { flex: TICK_WIDTH, alignItems: 'center' },
+  tick: { alignItems: 'center' },
   end: { alignItems: 'flex-end' },
 });

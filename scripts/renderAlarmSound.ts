@@ -3,6 +3,7 @@
 import path from 'node:path';
 
 import { convertDecibelsToGain, interpolate } from '@/domain/math';
+import { limitSample } from '@/dsp/limiter';
 
 import { renderSound } from './audio/renderPcm';
 import { writeWav } from './audio/writeWav';
@@ -16,7 +17,8 @@ const INTENSITY = 1;
 const START_GAIN_DB = -22;
 const RISE_SECONDS = 18;
 const FADE_OUT_SECONDS = 1;
-const PEAK_LEVEL = 0.9;
+/** The highest peak before the limiter, which rounds off the few peaks where birds coincide. */
+const PEAK_LEVEL = 1.3;
 
 function getGain(timeSeconds: number): number {
   const riseFraction = Math.min(1, timeSeconds / RISE_SECONDS);
@@ -31,5 +33,9 @@ const { left, right } = renderSound('birdsong', INTENSITY, {
 });
 const mono = left.map((sample, index) => (sample + right[index]) * getGain(index / SAMPLE_RATE));
 const peak = mono.reduce((maximum, sample) => Math.max(maximum, Math.abs(sample)), 0);
-writeWav(OUTPUT_PATH, [mono.map((sample) => (sample * PEAK_LEVEL) / peak)], SAMPLE_RATE);
+writeWav(
+  OUTPUT_PATH,
+  [mono.map((sample) => limitSample((sample * PEAK_LEVEL) / peak))],
+  SAMPLE_RATE,
+);
 console.log(`Wrote ${OUTPUT_PATH}`);

@@ -15,7 +15,7 @@ const MOTOR_HUM = { level: 0.016, frequencyHz: 120, harmonics: [1, 0.35, 0.25, 0
 /** The turbulent wake of the blades. */
 const AIR = { level: 0.04, frequencyHz: 150, q: 0.55 };
 /** The box's own modes colour the air noise. */
-const HOUSING = { sizeSeconds: 0.0034, decaySeconds: 0.012, wetGain: 0.27 };
+const HOUSING = { sizeSeconds: 0.005, decaySeconds: 0.016, wetGain: 0.27 };
 /** The blades are not perfectly matched, so the air noise pulses once a revolution. */
 const IMBALANCE_DEPTH = 0.08;
 

@@ -28,8 +28,8 @@ const CREST = {
 };
 /** Foam that runs up the sand and drains away. */
 const FOAM = {
-  level: 0.021,
-  floor: 0.2,
+  level: 0.018,
+  floor: 0.18,
   frequencyHz: 3200,
   q: 0.5,
   peakDelaySeconds: 1,
@@ -38,7 +38,7 @@ const FOAM = {
 };
 const FOAM_BUBBLES = {
   ratePerSecond: 90,
-  amplitude: 0.09,
+  amplitude: 0.08,
   distanceRatio: 5,
   lowHz: 1200,
   highHz: 6000,

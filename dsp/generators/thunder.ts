@@ -11,7 +11,7 @@ import type { ModelContext, RenderQuantum } from '@/dsp/soundModel';
 /** The far end of the lightning channel, and echoes from the land. It never quite stops. */
 const RUMBLE = {
   level: 0.12,
-  floor: 0.11,
+  floor: 0.18,
   frequencyHz: 120,
   q: 1.1,
   peakDelaySeconds: 0.4,
@@ -21,7 +21,7 @@ const RUMBLE = {
 /** The near end of the channel. */
 const ROLL = {
   level: 0.13,
-  floor: 0.04,
+  floor: 0.09,
   frequencyHz: 230,
   q: 0.8,
   peakDelaySeconds: 0,
@@ -39,7 +39,7 @@ const PEAL = {
   floor: 0.25,
 };
 /** The storm's own rain, far away. */
-const FAR_RAIN = { level: 0.0018, frequencyHz: 1200, q: 0.3 };
+const FAR_RAIN = { level: 0.0026, frequencyHz: 1200, q: 0.3 };
 /** Air absorbs treble. Later sound has travelled farther, so a roll darkens as it decays. */
 const AIR = { darkestHz: 450, brightestHz: 1300 };
 
@@ -60,8 +60,8 @@ export function createThunder(context: ModelContext): RenderQuantum {
     kind: 'thunder',
     leadSeconds: 1.2,
     firstLeadSeconds: 0.85,
-    getMinimumGapSeconds: (intensity) => interpolate(18, 10, intensity),
-    getMeanWaitSeconds: (intensity) => interpolateGeometrically(14, 4, intensity),
+    getMinimumGapSeconds: (intensity) => interpolate(20, 10, intensity),
+    getMeanWaitSeconds: (intensity) => interpolateGeometrically(10, 3, intensity),
     drawShape(intensity) {
       return {
         attackSeconds: random.drawUniform(1, 1.3) * interpolate(1.4, 1, intensity),

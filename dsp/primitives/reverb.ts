@@ -24,18 +24,18 @@ export function createReverb(bus: Bus, options: ReverbOptions): Reverb {
   const { sizeSeconds, decaySeconds, wetGain } = options;
   const delays = DELAY_RATIOS.map((ratio) => Math.round(ratio * sizeSeconds * bus.sampleRate));
   const lines = delays.map((delay) => new Float32Array(delay + bus.frameCount));
-  const meanDelaySeconds =
-    delays.reduce((sum, delay) => sum + delay) / delays.length / bus.sampleRate;
   // Halving makes the Hadamard matrix orthogonal.
-  const feedbackGain = convertDecibelsToGain((-60 * meanDelaySeconds) / decaySeconds) / 2;
+  const feedbackGains = delays.map(
+    (delay) => convertDecibelsToGain((-60 * delay) / (decaySeconds * bus.sampleRate)) / 2,
+  );
 
   return {
     render() {
       const { left, right, frameCount } = bus;
       const [line1, line2, line3, line4] = lines;
       const [delay1, delay2, delay3, delay4] = delays;
+      const [gain1, gain2, gain3, gain4] = feedbackGains;
       // Hermes reads a local variable faster than a captured one.
-      const feedback = feedbackGain;
       const wet = wetGain;
       for (let index = 0; index < frameCount; index++) {
         const echo1 = line1[index];
@@ -48,10 +48,10 @@ export function createReverb(bus: Bus, options: ReverbOptions): Reverb {
         const rightEcho = echo2 + echo3;
         left[index] = leftSample + wet * leftEcho;
         right[index] = rightSample + wet * rightEcho;
-        line1[index + delay1] = feedback * (leftEcho + rightEcho) + rightSample;
-        line2[index + delay2] = feedback * (leftEcho - rightEcho) + leftSample;
-        line3[index + delay3] = feedback * (echo1 - echo4 + echo2 - echo3) + rightSample;
-        line4[index + delay4] = feedback * (echo1 - echo4 - echo2 + echo3) - leftSample;
+        line1[index + delay1] = gain1 * (leftEcho + rightEcho) + rightSample;
+        line2[index + delay2] = gain2 * (leftEcho - rightEcho) + leftSample;
+        line3[index + delay3] = gain3 * (echo1 - echo4 + echo2 - echo3) + rightSample;
+        line4[index + delay4] = gain4 * (echo1 - echo4 - echo2 + echo3) - leftSample;
       }
       for (const line of lines) shiftSamples(line, frameCount, line.length);
     },

@@ -26,11 +26,21 @@ const FRAMEWORK_IMPORTS = {
   message: 'This directory is independent of React and Expo.',
 };
 
+const LARGE_IMPORTS = {
+  regex: '^(zod|date-fns)$',
+  message: 'Metro bundles all of this entry point. Import zod/v3, or date-fns/<function>.',
+};
+
 function restrictImports(files, patterns) {
   return {
     files,
     ignores: TEST_FILES,
-    rules: { 'no-restricted-imports': ['error', { patterns: [PARENT_IMPORTS, ...patterns] }] },
+    rules: {
+      'no-restricted-imports': [
+        'error',
+        { patterns: [PARENT_IMPORTS, LARGE_IMPORTS, ...patterns] },
+      ],
+    },
   };
 }
 

@@ -1,4 +1,8 @@
-import { addDays, differenceInCalendarDays, lightFormat, parseISO, startOfDay } from 'date-fns';
+import { addDays } from 'date-fns/addDays';
+import { differenceInCalendarDays } from 'date-fns/differenceInCalendarDays';
+import { lightFormat } from 'date-fns/lightFormat';
+import { parseISO } from 'date-fns/parseISO';
+import { startOfDay } from 'date-fns/startOfDay';
 
 import { MINUTE_MS, resolveTimeOnDay, type TimeOfDay } from './time';
 

@@ -1,6 +1,57 @@
-/* eslint-disable @typescript-eslint/no-require-imports -- A require call defers each file's evaluation. */
+/* eslint-disable @typescript-eslint/no-require-imports -- Unlike import, require defers evaluation. */
 import type { Language } from '@/domain/language';
 
+const LOADERS: Record<Language, () => object> = {
+  en: () => ({
+    ...require('@/locales/en.json'),
+    ...require('./night.json'),
+    ...require('./time.json'),
+  }),
+  es: () => require('@/locales/es.json'),
+  fr: () => require('@/locales/fr.json'),
+  de: () => require('@/locales/de.json'),
+  it: () => require('@/locales/it.json'),
+  'pt-BR': () => require('@/locales/pt-BR.json'),
+  nl: () => require('@/locales/nl.json'),
+  sv: () => require('@/locales/sv.json'),
+  pl: () => require('@/locales/pl.json'),
+  tr: () => require('@/locales/tr.json'),
+  ru: () => require('@/locales/ru.json'),
+  uk: () => require('@/locales/uk.json'),
+  ar: () => require('@/locales/ar.json'),
+  hi: () => require('@/locales/hi.json'),
+  id: () => ({
+    ...require('@/locales/en.json'),
+    ...require('./night.json'),
+    ...require('./time.json'),
+  }),
+  vi: () => ({
+    ...require('@/locales/en.json'),
+    ...require('./night.json'),
+    ...require('./time.json'),
+  }),
+  ja: () => ({
+    ...require('@/locales/en.json'),
+    ...require('./night.json'),
+    ...require('./time.json'),
+  }),
+  ko: () => ({
+    ...require('@/locales/en.json'),
+    ...require('./night.json'),
+    ...require('./time.json'),
+  }),
+  'zh-Hans': () => ({
+    ...require('@/locales/en.json'),
+    ...require('./night.json'),
+    ...require('./time.json'),
+  }),
+  'zh-Hant': () => ({
+    ...require('@/locales/en.json'),
+    ...require('./night.json'),
+    ...require('./time.json'),
+  }),
+};
+
 export function loadTranslation(language: Language): object {
-  return { ...require('@/locales/en.json'), ...require('./night.json'), ...require('./time.json') };
+  return LOADERS[language]();
 }

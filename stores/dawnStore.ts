@@ -1,4 +1,4 @@
-import { z } from 'zod';
+import { z } from 'zod/v3';
 
 import { type DawnAlarm, RISE_RANGE_MIN, TARGET_VOLUME_RANGE } from '@/domain/dawnAlarm';
 
@@ -22,11 +22,11 @@ export const DAWN_FORMAT: StoredFormat<DawnAlarm> = {
   schema: z.object({
     enabled: z.boolean(),
     time: timeOfDaySchema,
-    days: z.array(z.int().min(0).max(6)),
+    days: z.array(z.number().int().min(0).max(6)),
     riseMin: createRangeSchema(RISE_RANGE_MIN).int(),
     targetVolume: createRangeSchema(TARGET_VOLUME_RANGE),
     notificationId: z.string().nullable(),
-    pendingDate: z.iso.date().nullable(),
+    pendingDate: z.string().date().nullable(),
     snoozedUntil: isoTimeSchema.nullable(),
   }),
 };

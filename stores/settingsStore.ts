@@ -1,4 +1,4 @@
-import { z } from 'zod';
+import { z } from 'zod/v3';
 
 import { APP_ICON_IDS, type AppIconId, DEFAULT_APP_ICON_ID } from '@/domain/appIcon';
 import { LANGUAGES, type LanguageSetting } from '@/domain/language';

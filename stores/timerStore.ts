@@ -1,4 +1,4 @@
-import { z } from 'zod';
+import { z } from 'zod/v3';
 
 import {
   DURATION_RANGE_MIN,
@@ -28,7 +28,7 @@ export const TIMER_FORMAT: StoredFormat<TimerState> = {
     status: z.enum(TIMER_STATUSES),
     durationMin: createRangeSchema(DURATION_RANGE_MIN).int(),
     endMode: z.enum(['fade', 'floor']),
-    fadeMin: z.literal(FADE_OPTIONS_MIN),
+    fadeMin: z.number().refine((fadeMin) => FADE_OPTIONS_MIN.includes(fadeMin)),
     floorLevel: createRangeSchema(FLOOR_LEVEL_RANGE),
     startedAt: isoTimeSchema.nullable(),
     watchWindDown: z.boolean(),

@@ -1,7 +1,7 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { getLocales } from 'expo-localization';
 import { requestWidgetUpdate, type WidgetTaskHandlerProps } from 'react-native-android-widget';
-import { z } from 'zod';
+import { z } from 'zod/v3';
 
 import { resolveLanguage } from '@/domain/language';
 import { NATIVE_STRINGS } from '@/locales/native';
@@ -17,7 +17,13 @@ const snapshotSchema = z.object({
   title: z.string(),
   subtitle: z.string(),
   playLabel: z.string(),
-  palette: z.record(z.enum(['zenith', 'upperSky', 'lowerSky', 'horizon', 'light']), colorSchema),
+  palette: z.object({
+    zenith: colorSchema,
+    upperSky: colorSchema,
+    lowerSky: colorSchema,
+    horizon: colorSchema,
+    light: colorSchema,
+  }),
 });
 
 function createPlaceholder(): WidgetSnapshot {

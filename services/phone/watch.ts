@@ -1,5 +1,5 @@
 import { Platform } from 'react-native';
-import { z } from 'zod';
+import { z } from 'zod/v3';
 
 import { MINUTE_MS } from '@/domain/time';
 import type { WatchReading } from '@/domain/watch';

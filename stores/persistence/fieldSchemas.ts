@@ -1,4 +1,4 @@
-import { z } from 'zod';
+import { z } from 'zod/v3';
 
 import { SOUND_IDS } from '@/domain/sound';
 
@@ -7,8 +7,8 @@ export function createRangeSchema(range: { minimum: number; maximum: number }): 
 }
 
 export const fractionSchema = createRangeSchema({ minimum: 0, maximum: 1 });
-export const isoTimeSchema = z.iso.datetime();
-export const timeOfDaySchema = z.iso.time({ precision: -1 });
+export const isoTimeSchema = z.string().datetime();
+export const timeOfDaySchema = z.string().regex(/^([01]\d|2[0-3]):[0-5]\d$/);
 
 export const layersSchema = z
   .array(

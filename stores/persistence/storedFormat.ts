@@ -1,4 +1,4 @@
-import type { z } from 'zod';
+import type { z } from 'zod/v3';
 
 /** How one store is kept under one storage key. */
 export interface StoredFormat<State> {

@@ -1,6 +1,5 @@
-import fc from 'fast-check';
-
 import { oklch } from 'culori';
+import * as fc from 'fast-check';
 
 import { blendPalette, getSoundPalette, measureColorDistance } from './skyPalette';
 import { SOUND_IDS, type Layer, type SoundId } from './sound';

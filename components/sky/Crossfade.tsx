@@ -13,6 +13,7 @@ const FIRST_FADE_MS = 450;
 
 interface CrossfadeProps {
   layers: readonly Layer[];
+  /** Read once. Another size needs another `key`. */
   size: Size;
   clock: SharedValue<SkyClock>;
   isAdjusting: boolean;
@@ -41,10 +42,11 @@ export function Crossfade({
   isAdjusting,
   isVisible,
 }: CrossfadeProps): ReactElement[] {
+  const [stage] = useState(() => createStage(size));
   const [{ current, incoming }, setState] = useState<CrossfadeState>({});
   const isOutdated = !current || (!isAdjusting && getMixKey(current.layers) !== getMixKey(layers));
   if (isOutdated && !incoming) {
-    setState({ current, incoming: composePicture(layers, createStage(size)) });
+    setState({ current, incoming: composePicture(layers, stage) });
   }
   const finishFade = useCallback(
     () => setState((state) => ({ current: state.incoming ?? state.current })),

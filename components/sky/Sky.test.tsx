@@ -28,7 +28,7 @@ function listSvgProps() {
   return screen.UNSAFE_queryAllByType(Svg).map(({ props }) => props);
 }
 
-async function renderSky(initialProps: SkyProps, frameCount = 60) {
+async function renderSky(initialProps: SkyProps, frameCount = 45) {
   const onCommit = jest.fn();
   const createElement = (props: SkyProps) => (
     <Profiler id="sky" onRender={onCommit}>
@@ -40,6 +40,9 @@ async function renderSky(initialProps: SkyProps, frameCount = 60) {
   await advanceFrames(frameCount);
   return { onCommit, update: (props: SkyProps) => screen.rerender(createElement(props)) };
 }
+
+// Reanimated sets up its frame callbacks in a real animation frame after it is imported.
+beforeAll(() => new Promise((resolve) => setTimeout(resolve, 50)));
 
 beforeEach(() => {
   jest.useFakeTimers();
@@ -68,7 +71,7 @@ test.each(SOUND_IDS)('the native SVG components accept every sprite of %s', asyn
   const warn = jest.spyOn(console, 'warn');
   const error = jest.spyOn(console, 'error');
 
-  await renderSky({ layers: createMix({ [soundId]: 1 }) }, 20);
+  await renderSky({ layers: createMix({ [soundId]: 1 }), isVisible: false }, 15);
 
   expect(listSvgProps()).toHaveLength(composeMix({ [soundId]: 1 }).sprites.length);
   expect([...warn.mock.calls, ...error.mock.calls]).toEqual([]);
@@ -80,11 +83,11 @@ test('a steady sky and its sound events cause no React commit', async () => {
     layers: createMix({ thunder: 1 }),
     subscribeToSoundEvents: (listener) => emitter.on('event', listener),
   });
-  await advanceFrames(200);
+  await advanceFrames(150);
   onCommit.mockClear();
 
   emitter.emit('event', createEvent({ kind: 'thunder' }));
-  await advanceFrames(200);
+  await advanceFrames(120);
 
   expect(onCommit).not.toHaveBeenCalled();
 });

@@ -22,7 +22,10 @@ function traceBillow(random: Random, [x, y]: Point, radiusX: number, height: num
   let previous = getOutlinePoint(-1);
   let path = `M${formatPoint(previous)}`;
   for (let position = -1; position < 1;) {
-    position = Math.min(1, position + (height * random.drawLogUniform(0.045, 0.42)) / radiusX);
+    position = Math.min(
+      1,
+      position + Math.max(0.4, height / radiusX) * random.drawLogUniform(0.045, 0.42),
+    );
     const next = getOutlinePoint(position);
     const chord = Math.hypot(next[0] - previous[0], next[1] - previous[1]);
     const radius = chord * random.drawUniform(0.62, 1.15);
@@ -45,7 +48,7 @@ export function drawCloudBank(
     [0.78, shade, 0.26],
     [1, shade, 0],
   ]);
-  const maxRadiusX = Math.min(Math.max(box.height * 1.5, 95), box.width * 0.4);
+  const maxRadiusX = Math.min(Math.max(box.height * 1.5, 95, box.width * 0.19), box.width * 0.4);
   const drawRow = (top: number, height: number, rowOpacity: number): Shape[] =>
     generateItems(Math.max(2, box.width / (maxRadiusX * 0.95)), (fraction) => {
       const radiusX = maxRadiusX * random.drawUniform(0.65, 0.9);
@@ -66,14 +69,14 @@ export function drawStratus(random: Random, box: Box, color: string, opacity: nu
   const [x, y] = getBoxCenter(box);
   const paint = createShapeGradient(createFadeStops(color, [0.45, 1, 0.7]));
   const drawSheet = (fraction: number): Shape => {
-    const getBulge = createNoise(random, 0.11);
+    const getBulge = createNoise(random, 0.15);
     const halfLength = box.width * random.drawUniform(0.16, 0.3);
     const centerX =
       x + (box.width / 2 - halfLength) * (1.3 * fraction - 0.65 + random.drawUniform(-0.35, 0.35));
     const baseY = y + box.height * (0.5 * fraction - 0.18 + random.drawUniform(-0.08, 0.08));
     const thickness = box.height * random.drawUniform(0.1, 0.24);
     const sampleEdge = (gain: number, offset: number): Point[] =>
-      generateItems(24, (along) => [
+      generateItems(13, (along) => [
         centerX + halfLength * (2 * along - 1),
         baseY +
           gain *

@@ -9,17 +9,6 @@ export const WHITE = '#ffffff';
 export const NIGHT_BLACK = '#03050c';
 export const LAMP_AMBER = '#ffc46b';
 
-/** Offset and opacity of a near-Gaussian falloff, which stands in for a blur filter. */
-const GLOW_FALLOFF = [
-  [0, 1],
-  [0.15, 0.87],
-  [0.3, 0.6],
-  [0.45, 0.34],
-  [0.6, 0.16],
-  [0.8, 0.04],
-  [1, 0],
-];
-
 export function mixColors(first: string, second: string, fraction: number): string {
   const start = parseHex(first) as Rgb;
   const end = parseHex(second) as Rgb;
@@ -73,7 +62,7 @@ export function drawGlow(
   const [radiusX, radiusY] = typeof radius === 'number' ? [radius, radius] : radius;
   return {
     path: traceEllipse(center, radiusX, radiusY),
-    paint: createRadialGradient(GLOW_FALLOFF.map(([offset, alpha]) => [offset, color, alpha])),
+    paint: { kind: 'glow', color },
     opacity,
     transform: rotationDegrees
       ? `rotate(${Math.round(rotationDegrees)} ${formatPoint(center)})`

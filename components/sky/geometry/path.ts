@@ -1,13 +1,25 @@
-import { generateItems, interpolatePoints } from './sampling';
+import { generateItems } from './sampling';
 import type { Box, Point } from './shape';
 
+// These functions run for every vertex on an interpreter, so they index points directly: array
+// destructuring goes through the iterator protocol.
+
+const ZERO_INDEX = 10_000;
+/** Converting a fraction to a string is slow, and coordinates repeat. */
+const FORMATTED_TENTHS = new Array<string | undefined>(3 * ZERO_INDEX).fill(undefined);
+
 /** Path data keeps one decimal: less than a pixel on a phone, and short to send to native code. */
-function round(value: number): number {
-  return Math.round(value * 10) / 10;
+function formatNumber(value: number): string {
+  const tenths = Math.round(value * 10);
+  return (FORMATTED_TENTHS[tenths + ZERO_INDEX] ??= String(tenths / 10));
+}
+
+function formatPair(x: number, y: number): string {
+  return formatNumber(x) + ' ' + formatNumber(y);
 }
 
 export function formatPoint(point: Point): string {
-  return `${round(point[0])} ${round(point[1])}`;
+  return formatNumber(point[0]) + ' ' + formatNumber(point[1]);
 }
 
 /** Batches `count` subpaths into one path, which costs one native node. */
@@ -37,20 +49,23 @@ export function traceSilhouette(profile: Point[], baseY: number): string {
 
 /** A closed quadratic spline that uses `points` as its control points. */
 export function traceBlob(points: Point[]): string {
-  const getMidpoint = (index: number): string =>
-    formatPoint(interpolatePoints(points[index], points[(index + 1) % points.length], 0.5));
-  const segments = points.map((point, index) => `Q${formatPoint(point)} ${getMidpoint(index)}`);
-  return `M${getMidpoint(points.length - 1)}${segments.join('')}Z`;
+  const midpoints = points.map((point, index) => {
+    const next = points[(index + 1) % points.length];
+    return formatPair((point[0] + next[0]) / 2, (point[1] + next[1]) / 2);
+  });
+  const segments = points.map((point, index) => `Q${formatPoint(point)} ${midpoints[index]}`);
+  return `M${midpoints[points.length - 1]}${segments.join('')}Z`;
 }
 
 export function traceRectangle({ x, y, width, height }: Box): string {
-  return `M${formatPoint([x, y])}h${round(width)}v${round(height)}h${round(-width)}Z`;
+  return `M${formatPair(x, y)}h${formatNumber(width)}v${formatNumber(height)}H${formatNumber(x)}Z`;
 }
 
-export function traceEllipse([x, y]: Point, radiusX: number, radiusY = radiusX): string {
-  const arc = `a${formatPoint([radiusX, radiusY])} 0 0 1 `;
-  const diameter = 2 * round(radiusX);
-  return `M${formatPoint([x - radiusX, y])}${arc}${diameter} 0${arc}${-diameter} 0Z`;
+export function traceEllipse(center: Point, radiusX: number, radiusY = radiusX): string {
+  const arc = `a${formatPair(radiusX, radiusY)} 0 0 1 `;
+  // An arc is a half ellipse only if its chord is exactly twice its rounded radius.
+  const diameter = formatNumber(2 * Number(formatNumber(radiusX)));
+  return `M${formatPair(center[0] - radiusX, center[1])}${arc}${diameter} 0${arc}-${diameter} 0Z`;
 }
 
 /** A very short line, which a round-capped stroke paints as a dot. */
@@ -60,17 +75,20 @@ export function traceDot(point: Point): string {
 
 /** A shape that is pointed at `start` and `end`: a leaf, a ripple, a streak. */
 export function traceLens(start: Point, end: Point, thickness: number, widestAt = 0.5): string {
-  const [x, y] = interpolatePoints(start, end, widestAt);
-  const gain = thickness / Math.hypot(end[0] - start[0], end[1] - start[1]);
-  const offsetX = (end[1] - start[1]) * gain;
-  const offsetY = (start[0] - end[0]) * gain;
+  const runX = end[0] - start[0];
+  const runY = end[1] - start[1];
+  const x = start[0] + runX * widestAt;
+  const y = start[1] + runY * widestAt;
+  const gain = thickness / Math.hypot(runX, runY);
   const origin = formatPoint(start);
-  const firstSide = `Q${formatPoint([x + offsetX, y + offsetY])} ${formatPoint(end)}`;
-  return `M${origin}${firstSide}Q${formatPoint([x - offsetX, y - offsetY])} ${origin}Z`;
+  const firstControl = formatPair(x + runY * gain, y - runX * gain);
+  const secondControl = formatPair(x - runY * gain, y + runX * gain);
+  return `M${origin}Q${firstControl} ${formatPoint(end)} ${secondControl} ${origin}Z`;
 }
 
-export function traceLevelLens([x, y]: Point, length: number, thickness: number): string {
-  return traceLens([x - length / 2, y], [x + length / 2, y], thickness);
+export function traceLevelLens(center: Point, length: number, thickness: number): string {
+  const left: Point = [center[0] - length / 2, center[1]];
+  return traceLens(left, [left[0] + length, left[1]], thickness);
 }
 
 /** A band along `spine`. The default width profile tapers to a point at both ends. */
@@ -80,17 +98,15 @@ export function traceRibbon(
   getWidthGain = (fraction: number): number => Math.sin(Math.PI * fraction),
 ): string {
   const lastIndex = spine.length - 1;
-  const firstEdge: Point[] = [];
-  const secondEdge: Point[] = [];
-  spine.forEach(([x, y], index) => {
-    const [previousX, previousY] = spine[Math.max(0, index - 1)];
-    const [nextX, nextY] = spine[Math.min(lastIndex, index + 1)];
-    const length = Math.hypot(nextX - previousX, nextY - previousY);
-    const gain = (width * getWidthGain(index / lastIndex)) / (2 * length);
-    const offsetX = (nextY - previousY) * gain;
-    const offsetY = (previousX - nextX) * gain;
-    firstEdge.push([x + offsetX, y + offsetY]);
-    secondEdge.push([x - offsetX, y - offsetY]);
+  const outline = new Array<Point>(2 * spine.length);
+  spine.forEach((point, index) => {
+    const previous = index > 0 ? spine[index - 1] : point;
+    const next = index < lastIndex ? spine[index + 1] : point;
+    const runX = next[0] - previous[0];
+    const runY = next[1] - previous[1];
+    const gain = (width * getWidthGain(index / lastIndex)) / (2 * Math.hypot(runX, runY));
+    outline[index] = [point[0] + runY * gain, point[1] - runX * gain];
+    outline[outline.length - 1 - index] = [point[0] - runY * gain, point[1] + runX * gain];
   });
-  return tracePolygon(firstEdge.concat(secondEdge.reverse()));
+  return tracePolygon(outline);
 }

@@ -1,9 +1,13 @@
 import { interpolate } from '@/domain/math';
-import type { Random } from '@/dsp/primitives/random';
+import { createRandom, type Random } from '@/dsp/primitives/random';
 
 import type { Box, Point } from './shape';
 
-const NOISE_LATTICE_SIZE = 128;
+const NOISE_LATTICE_SIZE = 512;
+const latticeRandom = createRandom(1);
+const NOISE_LATTICE = Array.from({ length: NOISE_LATTICE_SIZE }, () =>
+  latticeRandom.drawUniform(-1, 1),
+);
 
 /** Builds `count` items, rounded. `fraction` runs from 0 for the first to 1 for the last. */
 export function generateItems<Item>(
@@ -32,13 +36,17 @@ export function drawPointInBox(random: Random, box: Box, margin = 0): Point {
 
 /** Smooth value noise in [−1, 1], with features about `wavelength` apart. */
 export function createNoise(random: Random, wavelength: number): (x: number) => number {
-  const lattice = generateItems(NOISE_LATTICE_SIZE, () => random.drawUniform(-1, 1));
+  const offset = random.drawInteger(0, NOISE_LATTICE_SIZE);
   const indexMask = NOISE_LATTICE_SIZE - 1;
   return (x) => {
-    const index = Math.floor(x / wavelength);
-    const fraction = x / wavelength - index;
+    const position = x / wavelength + offset;
+    const index = Math.floor(position);
+    const fraction = position - index;
     const eased = fraction * fraction * (3 - 2 * fraction);
-    return interpolate(lattice[index & indexMask], lattice[(index + 1) & indexMask], eased);
+    return (
+      NOISE_LATTICE[index & indexMask] * (1 - eased) +
+      NOISE_LATTICE[(index + 1) & indexMask] * eased
+    );
   };
 }
 
@@ -81,13 +89,13 @@ export function sampleProfile(
 /** A smooth y(x) through `knots`, which ascend in x. It is level beyond the first and the last. */
 export function createProfile(knots: Point[]): (x: number) => number {
   return (x) => {
-    const nextIndex = knots.findIndex(([knotX]) => knotX > x);
+    const nextIndex = knots.findIndex((knot) => knot[0] > x);
     if (nextIndex === 0) return knots[0][1];
     if (nextIndex === -1) return knots[knots.length - 1][1];
-    const [startX, startY] = knots[nextIndex - 1];
-    const [endX, endY] = knots[nextIndex];
-    const fraction = (x - startX) / (endX - startX);
-    return interpolate(startY, endY, (fraction + fraction * fraction * (3 - 2 * fraction)) / 2);
+    const start = knots[nextIndex - 1];
+    const end = knots[nextIndex];
+    const fraction = (x - start[0]) / (end[0] - start[0]);
+    return interpolate(start[1], end[1], (fraction + fraction * fraction * (3 - 2 * fraction)) / 2);
   };
 }
 
@@ -101,15 +109,14 @@ export function roughenPolyline(
   if (iterations === 0) return points;
   const refined = [points[0]];
   for (let index = 1; index < points.length; index++) {
-    const [startX, startY] = points[index - 1];
-    const [endX, endY] = points[index];
+    const start = points[index - 1];
+    const end = points[index];
     const offset = random.drawUniform(-roughness, roughness);
-    const [x, y] = interpolatePoints(
-      points[index - 1],
-      points[index],
-      random.drawUniform(0.4, 0.6),
+    const middle = interpolatePoints(start, end, random.drawUniform(0.4, 0.6));
+    refined.push(
+      [middle[0] - (end[1] - start[1]) * offset, middle[1] + (end[0] - start[0]) * offset],
+      end,
     );
-    refined.push([x - (endY - startY) * offset, y + (endX - startX) * offset], points[index]);
   }
   return roughenPolyline(random, refined, roughness, iterations - 1);
 }

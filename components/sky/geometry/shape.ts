@@ -18,7 +18,9 @@ export type Gradient =
       stops: GradientStop[];
     }
   /** Fills the ellipse inscribed in the shape's bounding box. */
-  | { kind: 'radial'; stops: GradientStop[] };
+  | { kind: 'radial'; stops: GradientStop[] }
+  /** A radial gradient that fades smoothly from `color` to nothing. */
+  | { kind: 'glow'; color: string };
 
 /** A `#rrggbb` colour or a gradient. */
 export type Paint = string | Gradient;

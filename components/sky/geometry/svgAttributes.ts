@@ -1,5 +1,16 @@
 import type { Gradient, Paint, Shape } from './shape';
 
+/** Offset and opacity of a near-Gaussian falloff, which stands in for a blur filter. */
+const GLOW_FALLOFF = [
+  [0, 1],
+  [0.15, 0.87],
+  [0.3, 0.6],
+  [0.45, 0.34],
+  [0.6, 0.16],
+  [0.8, 0.04],
+  [1, 0],
+];
+
 interface PathAttributes {
   d: string;
   fill: string;
@@ -13,7 +24,7 @@ interface PathAttributes {
 }
 
 interface GradientDefinition {
-  kind: Gradient['kind'];
+  kind: 'linear' | 'radial';
   attributes: {
     id: string;
     gradientUnits?: 'userSpaceOnUse' | 'objectBoundingBox';
@@ -26,6 +37,15 @@ interface GradientDefinition {
 }
 
 function defineGradient(gradient: Gradient, id: string): GradientDefinition {
+  if (gradient.kind === 'glow') {
+    const stops = GLOW_FALLOFF.map(([offset, stopOpacity]) => ({
+      offset,
+      stopColor: gradient.color,
+      stopOpacity,
+    }));
+    return { kind: 'radial', attributes: { id }, stops };
+  }
+
   const stops = gradient.stops.map(([offset, stopColor, stopOpacity = 1]) => ({
     offset,
     stopColor,
@@ -40,18 +60,18 @@ function defineGradient(gradient: Gradient, id: string): GradientDefinition {
 }
 
 /**
- * Converts shapes to the SVG attributes that the app and the art script both render. Equal
- * gradients share one definition. `idPrefix` must be unique in the document.
+ * Converts shapes to the SVG attributes that the app and the art script both render. Glows of one
+ * colour share a definition. `idPrefix` must be unique in the document.
  */
 export function convertToSvgAttributes(
   shapes: Shape[],
   idPrefix: string,
 ): { gradients: GradientDefinition[]; paths: PathAttributes[] } {
-  const definitions = new Map<string, GradientDefinition>();
+  const definitions = new Map<Paint, GradientDefinition>();
 
   function resolvePaint(paint: Paint): string {
     if (typeof paint === 'string') return paint;
-    const key = JSON.stringify(paint);
+    const key = paint.kind === 'glow' ? paint.color : paint;
     const definition =
       definitions.get(key) ?? defineGradient(paint, `${idPrefix}-${definitions.size}`);
     definitions.set(key, definition);

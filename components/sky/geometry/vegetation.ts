@@ -6,17 +6,22 @@ import { createNoise, generateItems } from './sampling';
 import type { Point } from './shape';
 
 /** A distant conifer: a stack of tiers, traced clockwise so that it merges with its hill. */
-export function traceConifer(random: Random, [x, y]: Point, height: number): string {
-  const tierCount = Math.max(1, Math.round(height / 4.5));
-  const traceSide = (direction: number): Point[] =>
-    generateItems(tierCount, (_, index): Point[] => {
-      const depth = (index + 1) / tierCount;
-      const reach = direction * height * 0.22 * depth * random.drawUniform(0.8, 1.2);
-      const tierY = y - height * (1 - depth);
-      const tip: Point = [x + reach, tierY];
-      return index === tierCount - 1 ? [tip] : [tip, [x + reach * 0.4, tierY - height * 0.02]];
-    }).flat();
-  return tracePolygon([[x, y - height], ...traceSide(1), ...traceSide(-1).reverse()]);
+export function traceConifer(random: Random, base: Point, height: number): string {
+  const x = base[0];
+  const top = base[1] - height;
+  const tierCount = Math.max(1, Math.round(height / 5.2));
+  const rightSide: Point[] = [[x, top]];
+  const leftSide: Point[] = [];
+  for (let tier = 1; tier <= tierCount; tier++) {
+    const y = top + (height * tier) / tierCount;
+    const reach = (y - top) * random.drawUniform(0.19, 0.26);
+    rightSide.push([x + reach, y]);
+    leftSide.push([x - reach, y + 0.5]);
+    if (tier === tierCount) break;
+    rightSide.push([x + reach * 0.4, y - height * 0.02]);
+    leftSide.push([x - reach * 0.4, y]);
+  }
+  return tracePolygon(rightSide.concat(leftSide.reverse()));
 }
 
 /** Conifers along a profile, in stands of varying height. */
@@ -27,7 +32,7 @@ export function traceTreeLine(
   height: number,
 ): string {
   const getStandHeight = createNoise(random, height * 3);
-  return joinPaths((right - left) / (height * 0.3), (fraction) => {
+  return joinPaths((right - left) / (0.7 + height * 0.27), (fraction) => {
     const x = interpolate(left, right, fraction) + random.drawUniform(-0.15, 0.15) * height;
     const treeHeight = height * (0.85 + 0.3 * getStandHeight(x)) * random.drawUniform(0.65, 1.2);
     return traceConifer(random, [x, getY(x) + treeHeight * 0.22], treeHeight);
@@ -43,7 +48,7 @@ function traceBough(random: Random, [x, y]: Point, reach: number): string {
     x + reach * fraction,
     getSpineY(fraction) - (1 - fraction) * 2,
   ]);
-  const fringe = generateItems(3 + length / 1.9, (fraction, index): Point => {
+  const fringe = generateItems(3 + length / 2.4, (fraction, index): Point => {
     const position = 0.94 * (1 - fraction);
     const needleLength = (1.6 + length * 0.2) * (1.1 - position * 0.75);
     const hang = needleLength * (index % 2 ? 0.35 : random.drawUniform(0.7, 1.35));
@@ -74,14 +79,13 @@ export function traceSpruce(random: Random, [x, y]: Point, height: number): stri
 }
 
 /** `lean` is the tip's horizontal offset relative to `height`. */
-export function traceGrassBlade([x, y]: Point, height: number, lean: number): string {
-  const halfWidth = 0.45 + height * 0.016;
-  const tip: Point = [x + height * lean, y - height * (1 - 0.3 * lean * lean)];
-  const bendX = x + height * lean * 0.15;
-  const bendY = y - height * 0.65;
-  const rise = `Q${formatPoint([bendX - halfWidth, bendY])} ${formatPoint(tip)}`;
-  const fall = `Q${formatPoint([bendX + halfWidth, bendY])} ${formatPoint([x + halfWidth, y])}`;
-  return `M${formatPoint([x - halfWidth, y])}${rise}${fall}Z`;
+export function traceGrassBlade(root: Point, height: number, lean: number): string {
+  const x = root[0];
+  const y = root[1];
+  const halfWidth = 0.8 + height * 0.026;
+  const tip = formatPoint([x + height * lean, y - height * (1 - 0.3 * lean * lean)]);
+  const bend = formatPoint([x + height * lean * 0.15, y - height * 0.65]);
+  return `M${formatPoint([x - halfWidth, y])}Q${bend} ${tip} ${bend} ${formatPoint([x + halfWidth, y])}Z`;
 }
 
 /** Grass in clumps along a profile. */

@@ -17,18 +17,26 @@ import { createBox, type Point, type Shape } from '@/components/sky/geometry/sha
 import { traceTreeLine } from '@/components/sky/geometry/vegetation';
 import type { Environment } from '@/components/sky/picture/blend';
 import { HORIZON_Y, type Stage } from '@/components/sky/picture/stage';
-import { createRandom } from '@/dsp/primitives/random';
+import type { Random } from '@/dsp/primitives/random';
 
+import { getTerrainGeometry } from './terrainCache';
 import { getLitColor, getTerrainColor } from './terrainColors';
 
-export const HILLS_TOP_Y = 348;
+export const HILLS_TOP_Y = 346;
 export const VIADUCT_DECK_Y = 410;
 const ARCH_SPAN = 24;
 const PIER_WIDTH = 4.6;
 const SPRINGING_Y = 426;
 
-/** Forested ridges, back to front. Knots are offsets from the valley and heights. */
-const RIDGES: { knots: Point[]; treeHeight: number; haze: number }[] = [
+interface Ridge {
+  /** The crest, with x relative to the valley. */
+  knots: Point[];
+  treeHeight: number;
+  haze: number;
+}
+
+/** Back to front. */
+const RIDGES: Ridge[] = [
   {
     knots: [
       [-900, 372],
@@ -129,27 +137,31 @@ function drawViaduct({ stage, palette }: Environment): Shape[] {
   ];
 }
 
+function traceRidge(random: Random, { knots, treeHeight }: Ridge, stage: Stage): string {
+  const range = [stage.left - 10, stage.right + 10] as const;
+  const getBaseY = createProfile(knots);
+  const getRelief = createNoise(random, 26);
+  const getY = (x: number): number =>
+    getBaseY(x - stage.valleyX) + 2.2 * getRelief(x - stage.valleyX);
+  const ground = traceSilhouette(sampleProfile(...range, 8, getY), HORIZON_Y + 4);
+  return ground + traceTreeLine(random, range, getY, treeHeight * stage.ridgeStretch);
+}
+
 /** The forested ridges across the lake, and the viaduct in front of them. */
 export function drawHills(environment: Environment): Shape[] {
   const { stage, palette } = environment;
-  const range = [stage.left - 10, stage.right + 10] as const;
-  const ridges = RIDGES.flatMap(({ knots, treeHeight, haze }, index): Shape[] => {
-    const random = createRandom(40 + index);
-    const getBaseY = createProfile(knots);
-    const getRelief = createNoise(random, 26);
-    const getY = (x: number): number =>
-      getBaseY(x - stage.valleyX) + 2.2 * getRelief(x - stage.valleyX);
+  const ridges = RIDGES.flatMap((ridge, index): Shape[] => {
     const crest = mixColors(
       getTerrainColor(palette, 0.2 + index * 0.12),
       palette.horizon,
-      haze * 0.5,
+      ridge.haze * 0.5,
     );
-    const stops = createColorStops(crest, mixColors(crest, palette.horizon, haze + 0.3));
+    const stops = createColorStops(crest, mixColors(crest, palette.horizon, ridge.haze + 0.3));
     return [
       {
-        path:
-          traceSilhouette(sampleProfile(...range, 6, getY), HORIZON_Y + 4) +
-          traceTreeLine(random, range, getY, treeHeight),
+        path: getTerrainGeometry(stage, `ridge${index}`, (random) =>
+          traceRidge(random, ridge, stage),
+        ),
         paint: createVerticalGradient(372 + index * 22, HORIZON_Y, stops),
       },
       drawGlow([stage.valleyX, 440], [130, 36], getLitColor(palette, 0.2), 0.55 - index * 0.3),

@@ -10,19 +10,20 @@ import { reflectShapes, traceRipples } from '@/components/sky/geometry/water';
 import { createShimmer, createSway } from '@/components/sky/motion/ambientMotions';
 import type { Environment } from '@/components/sky/picture/blend';
 import { RESOLUTION, type Sprite } from '@/components/sky/picture/sprite';
-import { createBand, HORIZON_Y, scaleCount } from '@/components/sky/picture/stage';
-import type { Random } from '@/dsp/primitives/random';
+import { createBand, HORIZON_Y, scaleCount, type Stage } from '@/components/sky/picture/stage';
 
+import { getTerrainGeometry } from './terrainCache';
 import { getLitColor, getTerrainColor } from './terrainColors';
 
 export const LAKE_BOTTOM_Y = 576;
 
-function drawLake(
-  random: Random,
-  box: Box,
-  farShore: Shape[],
-  { stage, palette }: Environment,
-): Shape[] {
+function getRipples(stage: Stage, key: string, box: Box, referenceCount: number): string {
+  return getTerrainGeometry(stage, key, (random) =>
+    traceRipples(random, box, scaleCount(stage, referenceCount)),
+  );
+}
+
+function drawLake(box: Box, farShore: Shape[], { stage, palette }: Environment): Shape[] {
   const surface = traceRectangle(box);
   const skyStops = createColorStops(
     palette.horizon,
@@ -43,9 +44,9 @@ function drawLake(
       ]),
     },
     drawGlow([stage.valleyX, 520], [120, 48], getLitColor(palette, 0.2), 0.22),
-    { path: traceRipples(random, box, scaleCount(stage, 90)), paint: depth, opacity: 0.26 },
+    { path: getRipples(stage, 'darkRipples', box, 80), paint: depth, opacity: 0.26 },
     {
-      path: traceRipples(random, box, scaleCount(stage, 110)),
+      path: getRipples(stage, 'lightRipples', box, 100),
       paint: palette.horizon,
       opacity: 0.38,
     },
@@ -65,7 +66,7 @@ export function createLake(environment: Environment, drawFarShore: () => Shape[]
     slot: 'water',
     box,
     resolution: RESOLUTION.fine,
-    draw: (random) => drawLake(random, box, drawFarShore(), environment),
+    draw: () => drawLake(box, drawFarShore(), environment),
   };
 }
 
@@ -78,9 +79,9 @@ export function createRipples({ stage, palette }: Environment, index: number): S
     box,
     resolution: RESOLUTION.fine,
     motions: [createSway(13, { x: 11, y: 0.8 }), createShimmer(6.5, 0.15)],
-    draw: (random) => [
+    draw: () => [
       {
-        path: traceRipples(random, box, scaleCount(stage, 46)),
+        path: getRipples(stage, `ripples${index}`, box, 46),
         paint: getLitColor(palette, 0.45),
         opacity: 0.24,
       },

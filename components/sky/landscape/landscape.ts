@@ -1,4 +1,3 @@
-import type { Shape } from '@/components/sky/geometry/shape';
 import type { Environment } from '@/components/sky/picture/blend';
 import {
   drawSprite,
@@ -18,14 +17,9 @@ import {
 import { createHeadlands } from './headlands';
 import { drawHills, HILLS_TOP_Y } from './hills';
 import { createLake, createRipples } from './lake';
-import { drawMountains, MOUNTAIN_TOP_Y } from './mountains';
+import { MOUNTAIN_TOP_Y } from './mountainGeometry';
+import { drawMountains } from './mountains';
 import { createShore } from './shore';
-
-/** The far shore is drawn twice, upright and in the lake, from geometry that is generated once. */
-function memoizeShapes(draw: () => Shape[]): () => Shape[] {
-  let shapes: Shape[] | undefined;
-  return () => (shapes ??= draw());
-}
 
 /** The terrain that every mix shares. */
 export function createLandscape(environment: Environment): SpriteSet {
@@ -35,14 +29,14 @@ export function createLandscape(environment: Environment): SpriteSet {
     slot: 'ridges',
     box: createBand(stage, MOUNTAIN_TOP_Y, HORIZON_Y + 1),
     resolution: RESOLUTION.sharp,
-    draw: memoizeShapes(() => drawMountains(environment)),
+    draw: () => drawMountains(environment),
   };
   const hills: Sprite = {
     name: 'hills',
     slot: 'hills',
     box: createBand(stage, HILLS_TOP_Y, HORIZON_Y + 1),
     resolution: RESOLUTION.sharp,
-    draw: memoizeShapes(() => drawHills(environment)),
+    draw: () => drawHills(environment),
   };
   const farShore = isSea ? [mountains] : [mountains, hills];
   const stars = [0, 1].map((index) => [createTwinklingStars(environment, index)]);

@@ -1,15 +1,21 @@
 import { createColorStops, createVerticalGradient } from '@/components/sky/geometry/paint';
 import { traceSilhouette } from '@/components/sky/geometry/path';
 import { sampleProfile } from '@/components/sky/geometry/sampling';
-import { createBox, type Shape } from '@/components/sky/geometry/shape';
+import { createBox } from '@/components/sky/geometry/shape';
 import { traceGrass, traceSpruce } from '@/components/sky/geometry/vegetation';
 import { createSway } from '@/components/sky/motion/ambientMotions';
 import { createGustBend } from '@/components/sky/motion/soundMotions';
 import type { Environment } from '@/components/sky/picture/blend';
 import { RESOLUTION, type Sprite } from '@/components/sky/picture/sprite';
-import { createBand, GROUND_Y, REFERENCE_WIDTH, type Stage } from '@/components/sky/picture/stage';
-import type { Random } from '@/dsp/primitives/random';
+import {
+  createBand,
+  GROUND_Y,
+  REFERENCE_WIDTH,
+  scaleCount,
+  type Stage,
+} from '@/components/sky/picture/stage';
 
+import { getTerrainGeometry } from './terrainCache';
 import { getBackdropColor, getTerrainColor } from './terrainColors';
 
 const SHORE_Y = 566;
@@ -20,7 +26,6 @@ const BANK_BOTTOM_Y = GROUND_Y + 40;
 const LEFT_SPRUCES = [
   [4, 262],
   [38, 156],
-  [-14, 190],
   [78, 204],
   [112, 122],
   [150, 86],
@@ -28,7 +33,6 @@ const LEFT_SPRUCES = [
 const RIGHT_SPRUCES = [
   [-3, 214],
   [27, 106],
-  [-18, 150],
   [62, 168],
   [96, 92],
   [124, 64],
@@ -40,27 +44,25 @@ export function getShoreY(stage: Stage, x: number): number {
   return SHORE_Y - 22 * position * position + 1.5 * Math.sin(x / 23);
 }
 
-function drawBank(
-  random: Random,
-  { stage, wind }: Environment,
-  offsetY: number,
-  grassHeight: number,
-  paint: Shape['paint'],
-): Shape[] {
-  const range = [stage.left - 10, stage.right + 10] as const;
-  const getY = (x: number): number => getShoreY(stage, x) + offsetY;
-  const grass = { height: grassHeight, spacing: 1.1 / Math.min(1, stage.scale), lean: wind * 0.55 };
-  const path =
-    traceSilhouette(sampleProfile(...range, 10, getY), BANK_BOTTOM_Y) +
-    traceGrass(random, range, getY, grass);
-  return [{ path, paint }];
+function getBankPath({ stage, wind }: Environment, offsetY: number, grassHeight: number): string {
+  // Rounding the lean bounds the number of cached variants.
+  const lean = Math.round(wind * 4) * 0.14;
+  return getTerrainGeometry(stage, `bank ${offsetY} ${lean}`, (random) => {
+    const range = [stage.left - 10, stage.right + 10] as const;
+    const getY = (x: number): number => getShoreY(stage, x) + offsetY;
+    const grass = { height: grassHeight, spacing: stage.width / scaleCount(stage, 290), lean };
+    return (
+      traceSilhouette(sampleProfile(...range, 10, getY), BANK_BOTTOM_Y) +
+      traceGrass(random, range, getY, grass)
+    );
+  });
 }
 
 function createSpruces(
   { stage, palette, wind, isSea }: Environment,
   side: 'left' | 'right',
 ): Sprite {
-  const count = Math.round(3 + (stage.width - REFERENCE_WIDTH) / 250);
+  const count = Math.round(2 + (stage.width - REFERENCE_WIDTH) / 300);
   const [edgeX, direction] = side === 'left' ? [stage.left, 1] : [stage.right, -1];
   const spruces = (side === 'left' ? LEFT_SPRUCES : RIGHT_SPRUCES)
     .slice(0, count)
@@ -86,9 +88,11 @@ function createSpruces(
       wind > 0
         ? [createSway(4.5, { rotationDegrees: 1.1 * wind }), createGustBend(3.5 * wind)]
         : undefined,
-    draw: (random) =>
+    draw: () =>
       spruces.map(({ x, height }) => ({
-        path: traceSpruce(random, [x, TREE_BASE_Y], height),
+        path: getTerrainGeometry(stage, `${side} spruce ${height}`, (random) =>
+          traceSpruce(random, [x, TREE_BASE_Y], height),
+        ),
         paint: createVerticalGradient(top, TREE_BASE_Y, stops),
       })),
   };
@@ -110,8 +114,12 @@ export function createShore(environment: Environment): Sprite[] {
       order: 0.5,
       box: createBand(stage, 522, BANK_BOTTOM_Y - 20),
       resolution: RESOLUTION.sharp,
-      draw: (random) =>
-        drawBank(random, environment, 0, 17, createVerticalGradient(545, GROUND_Y, meadowStops)),
+      draw: () => [
+        {
+          path: getBankPath(environment, 0, 19),
+          paint: createVerticalGradient(545, GROUND_Y, meadowStops),
+        },
+      ],
     },
     {
       name: 'frontBank',
@@ -119,7 +127,7 @@ export function createShore(environment: Environment): Sprite[] {
       order: 0.3,
       box: createBand(stage, 560, BANK_BOTTOM_Y),
       resolution: RESOLUTION.fine,
-      draw: (random) => drawBank(random, environment, 42, 21, getBackdropColor(palette)),
+      draw: () => [{ path: getBankPath(environment, 42, 21), paint: getBackdropColor(palette) }],
     },
   ];
 }

@@ -1,38 +1,21 @@
-import { createShapeGradient, drawGlow } from '@/components/sky/geometry/paint';
-import { traceBlob } from '@/components/sky/geometry/path';
+import { drawGlow } from '@/components/sky/geometry/paint';
 import {
-  createNoise,
   generateItems,
   interpolatePoints,
   samplePolyline,
 } from '@/components/sky/geometry/sampling';
-import {
-  createBox,
-  createCenteredBox,
-  type Point,
-  type Shape,
-} from '@/components/sky/geometry/shape';
+import { createBox, createCenteredBox, type Point } from '@/components/sky/geometry/shape';
 import { traceGlints } from '@/components/sky/geometry/water';
 import { createShimmer, createSway } from '@/components/sky/motion/ambientMotions';
 import type { LayerContext } from '@/components/sky/picture/blend';
 import { RESOLUTION, type Sprite, type SpriteSet } from '@/components/sky/picture/sprite';
 import { REFERENCE_WIDTH, type Stage } from '@/components/sky/picture/stage';
-import { clamp, interpolate } from '@/domain/math';
-import type { Random } from '@/dsp/primitives/random';
+import { interpolate } from '@/domain/math';
 
+import { AURORA_GREEN, drawRays } from './auroraShapes';
 import { getSkyPoint, splitIntoGroups, type SkyPosition } from './sharedSprites';
 
-const AURORA_GREEN = '#3cf0a0';
 const HEM_GREEN = '#b4ffd8';
-const RAY_PAINT = createShapeGradient([
-  [0, '#8a4fe8', 0],
-  [0.24, '#8a5ce6', 0.36],
-  [0.5, '#22b8b0', 0.4],
-  [0.76, AURORA_GREEN, 0.8],
-  [0.89, '#8dffc4', 1],
-  [1, AURORA_GREEN, 0],
-]);
-const RAY_TILT = 0.07;
 const SWAY_MARGIN = 30;
 
 interface Curtain {
@@ -80,41 +63,6 @@ function createHem({ start, end, waveCount, phase, heightGain }: Curtain, stage:
   });
 }
 
-function drawRays(
-  random: Random,
-  hem: Point[],
-  height: number,
-  count: number,
-  width: number,
-  opacity: number,
-): Shape[] {
-  const getHeightGain = createNoise(random, 0.09);
-  const getBrightness = createNoise(random, 0.13);
-  return generateItems(count, (fraction) => {
-    const position = clamp(fraction + random.drawUniform(-0.4, 0.4) / count, 0, 1);
-    const [x, y] = samplePolyline(hem, position);
-    const rayHeight =
-      height * (0.74 + 0.18 * getHeightGain(position) + random.drawUniform(-0.08, 0.08));
-    const halfWidth = (width / 2) * random.drawUniform(0.6, 1.3);
-    const footY = y + rayHeight * 0.1;
-    const topX = x + rayHeight * RAY_TILT;
-    const path = traceBlob([
-      [x, footY + 3],
-      [x - halfWidth, footY - 4],
-      [x - halfWidth, footY - rayHeight * 0.4],
-      [topX, footY - rayHeight * 1.25],
-      [x + halfWidth * 1.2, footY - rayHeight * 0.4],
-      [x + halfWidth, footY - 4],
-    ]);
-    const edgeFade = Math.min(1, 0.1 + 5 * Math.min(position, 1 - position));
-    return {
-      path,
-      paint: RAY_PAINT,
-      opacity: opacity * edgeFade * (0.72 + 0.28 * getBrightness(position)),
-    };
-  });
-}
-
 /** The curtain's body, then two sets of fine rays that ripple along it. */
 function createCurtain(
   curtain: Curtain,
@@ -131,7 +79,7 @@ function createCurtain(
     hem[0][0] + length + SWAY_MARGIN,
     Math.max(...ys) + 34,
   );
-  const rayGain = Math.sqrt(stage.width / REFERENCE_WIDTH);
+  const rayGain = (stage.width / REFERENCE_WIDTH) ** 0.7;
   const rayCount = length / rayGain / 5;
   const { opacity } = curtain;
   const common = { slot: 'highAtmosphere', box, pivot: samplePolyline(hem, 0.5) } as const;
@@ -149,6 +97,12 @@ function createCurtain(
           AURORA_GREEN,
           0.2 * opacity,
         );
+      }),
+      ...generateItems(24, (fraction) => {
+        const [x, y] = samplePolyline(hem, 0.04 + 0.92 * fraction);
+        const brightness =
+          0.3 * opacity * Math.sin(Math.PI * fraction) ** 0.5 * random.drawUniform(0.5, 1);
+        return drawGlow([x, y - 8], [length * 0.07, 17], HEM_GREEN, brightness);
       }),
       ...drawRays(random, hem, height, rayCount, 19 * rayGain, 0.23 * opacity),
     ],

@@ -100,7 +100,7 @@ function createWildflowers({ stage, palette, wind }: LayerContext, index: number
         {
           path: traceGrass(random, range, getRootY, {
             height: 54 - index * 26,
-            spacing: 2,
+            spacing: stage.width / scaleCount(stage, 180),
             lean: wind * 0.5,
           }),
           paint: color,

@@ -2,7 +2,7 @@ import { drawGlow, mixColors, WHITE } from '@/components/sky/geometry/paint';
 import { drawBellValue, generateItems } from '@/components/sky/geometry/sampling';
 import { createBox, createCenteredBox, getBoxCenter } from '@/components/sky/geometry/shape';
 import { drawStars } from '@/components/sky/geometry/stars';
-import { CLIFF_BASE_Y } from '@/components/sky/landscape/headlands';
+import { CLIFF_BASE_Y } from '@/components/sky/landscape/headlandGeometry';
 import { getLitColor } from '@/components/sky/landscape/terrainColors';
 import { createOrbit } from '@/components/sky/motion/ambientMotions';
 import { createBreaker, createLevelFade } from '@/components/sky/motion/soundMotions';

@@ -48,7 +48,7 @@ function createStarTrails({ stage, palette }: LayerContext): Sprite {
   const traceTrail = (random: Random, width: number): string => {
     const radius = (maxRadius - 4) * random.drawUniform(0.002, 1) ** 0.62;
     const start = random.drawUniform(0, 2 * Math.PI);
-    const sweep = random.drawUniform(0.3, 0.62);
+    const sweep = random.drawUniform(0.38, 0.75);
     const getPoint = (angle: number, offset: number): string =>
       formatPoint([
         pole[0] + (radius + offset) * Math.cos(angle),
@@ -59,10 +59,10 @@ function createStarTrails({ stage, palette }: LayerContext): Sprite {
     return `M${getPoint(start, 0)}${arc} 1 ${head}${arc} 0 ${getPoint(start, 0)}Z`;
   };
   const classes = [
-    { count: 150, width: 0.8, paint: palette.light, opacity: 0.24 },
-    { count: 56, width: 1.1, paint: '#a9c0ff', opacity: 0.45 },
+    { count: 300, width: 0.8, paint: palette.light, opacity: 0.24 },
+    { count: 90, width: 1.1, paint: '#a9c0ff', opacity: 0.45 },
     { count: 20, width: 1.3, paint: '#ffd9c0', opacity: 0.55 },
-    { count: 18, width: 1.6, paint: WHITE, opacity: 0.66 },
+    { count: 18, width: 1.3, paint: WHITE, opacity: 0.6 },
   ];
   return {
     name: 'starTrails',

@@ -1,4 +1,4 @@
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 
 import { composeMix, createMix, SCREEN_SIZES } from '@/components/sky/testing/fixtures';
 import { SOUND_IDS, type Layer } from '@/domain/sound';

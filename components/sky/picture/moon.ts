@@ -54,16 +54,16 @@ export const CRESCENT_PATH = 'M-26 -96.6A100 100 0 1 0 90 43.6A92 92 0 0 1 -26 -
 function drawMaria(random: Random, shade: string, opacity: number): Shape[] {
   const traceSea = ([x, y, radiusX, radiusY]: number[], size: number): string =>
     traceBlob(
-      generateItems(9, (_, index) => {
-        const angle = (index * 2 * Math.PI) / 9;
+      generateItems(8, (_, index) => {
+        const angle = (index * Math.PI) / 4;
         const reach = size * random.drawUniform(0.75, 1.25);
         return [x + radiusX * reach * Math.cos(angle), y + radiusY * reach * Math.sin(angle)];
       }),
     );
-  return generateItems(9, (fraction) => ({
+  return generateItems(6, (fraction) => ({
     path: MARIA.map((sea) => traceSea(sea, 1.32 - 0.7 * fraction)).join(''),
     paint: shade,
-    opacity: opacity / 9,
+    opacity: opacity / 6,
   }));
 }
 

@@ -68,11 +68,12 @@ export interface SpriteSet {
 
 const SEED_MODULUS = 65_521;
 
+export function hashName(name: string): number {
+  return [...name].reduce((hash, letter) => (hash * 131 + letter.charCodeAt(0)) % SEED_MODULUS, 7);
+}
+
 export function getSpriteSeed({ name, seedName = name }: Sprite): number {
-  return [...seedName].reduce(
-    (hash, letter) => (hash * 131 + letter.charCodeAt(0)) % SEED_MODULUS,
-    7,
-  );
+  return hashName(seedName);
 }
 
 export function drawSprite(sprite: Sprite): Shape[] {

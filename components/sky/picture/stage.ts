@@ -128,7 +128,7 @@ export function getStageX(stage: Stage, fraction: number): number {
 
 /** Scales an item count on the reference phone to the stage's width. */
 export function scaleCount(stage: Stage, referenceCount: number): number {
-  return referenceCount * (stage.width / REFERENCE_WIDTH) ** 0.75;
+  return referenceCount * (stage.width / REFERENCE_WIDTH) ** 0.6;
 }
 
 /** A box across the whole stage. `overhang` leaves room for horizontal motion. */

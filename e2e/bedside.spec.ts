@@ -1,6 +1,8 @@
 import { expect, type Page, test } from '@playwright/test';
+import { formatRgb } from 'culori';
 
 import { DAY_MS, MINUTE_MS } from '@/domain/time';
+import { bedsideThemes } from '@/theme/night';
 
 import { launchApp, type LaunchOptions } from './support/launchApp';
 import { createTrial, dragSlider, getButton, getDialog } from './support/listening';
@@ -92,7 +94,7 @@ test('the seconds switch adds seconds to the clock', async ({ page }) => {
 });
 
 test('the clock shifts each minute', async ({ page }) => {
-  await enterBedside(page, { time: '2027-01-11T22:42:00-05:00' });
+  await enterBedside(page);
   const { y } = (await getClock(page).boundingBox())!;
   await advanceClock(page, MINUTE_MS);
 
@@ -111,7 +113,7 @@ test('the OK-to-wake colour changes on time with no touch', async ({ page }) => 
   await expect(page.getByText('OK to get up')).toBeVisible();
   await expect(page.getByTestId('bedside-background')).toHaveCSS(
     'background-color',
-    'rgb(18, 88, 58)',
+    formatRgb(bedsideThemes.green.background),
   );
 });
 

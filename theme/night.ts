@@ -25,6 +25,6 @@ export interface BedsideTheme {
 export const bedsideThemes: Record<ScheduleColour | 'plain', BedsideTheme> = {
   plain: { background: palette.black, content: '#f5b896' },
   red: { background: '#290403', content: '#ff8f7d' },
-  yellow: { background: '#d1ab1f', content: '#1f1600' },
-  green: { background: '#146b43', content: '#c4ffdc' },
+  yellow: { background: '#bf9a1b', content: '#1f1600' },
+  green: { background: '#157547', content: '#c4ffdc' },
 };

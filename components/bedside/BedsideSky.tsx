@@ -16,7 +16,9 @@ export function BedsideSky({ background }: { background: string }): ReactElement
   const isFocused = useIsFocused();
   return (
     <View style={styles.root}>
-      <LiveSky isInView={isFocused} isDescribed={false} isPanned={false} />
+      <View style={styles.picture}>
+        <LiveSky isInView={isFocused} isDescribed={false} isPanned={false} />
+      </View>
       <Animated.View
         testID="bedside-background"
         style={[
@@ -33,6 +35,8 @@ export function BedsideSky({ background }: { background: string }): ReactElement
 }
 
 const styles = StyleSheet.create({
-  root: { ...StyleSheet.absoluteFill, pointerEvents: 'none' },
+  root: { ...StyleSheet.absoluteFill, overflow: 'hidden', pointerEvents: 'none' },
+  // The landscape sinks into the room that it leaves for Now's controls, clear of the clock.
+  picture: { ...StyleSheet.absoluteFill, bottom: '-12%' },
   veil: { ...StyleSheet.absoluteFill, opacity: 1 - SKY_OPACITY },
 });

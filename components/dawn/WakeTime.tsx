@@ -17,7 +17,7 @@ import { useUpdateAlarm } from './useUpdateAlarm';
 import { WakeTimeDialog } from './WakeTimeDialog';
 
 const MAX_FONT_SIZE = 104;
-const FONT_SIZE_PER_POINT = 0.205;
+const FONT_SIZE_PER_POINT = 0.22;
 const EDIT_BADGE_SIZE = 32;
 
 /** The wake time in large digits, which open its editor. Setting a time switches Dawn on. */

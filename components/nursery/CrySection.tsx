@@ -47,6 +47,14 @@ export function CrySection(): ReactElement {
   return (
     <>
       <SectionLabel label={t('nursery.cryDetection')} />
+      {/* Above the switch, where it is in view however far the screen is scrolled. */}
+      {wasDenied && (
+        <Banner
+          tone="warning"
+          message={t('nursery.micDenied')}
+          action={{ label: t('dawn.openSettings'), onPress: nursery.openMicSettings }}
+        />
+      )}
       <Panel style={styles.panel}>
         <SwitchRow
           label={t('nursery.raiseSound')}
@@ -56,13 +64,6 @@ export function CrySection(): ReactElement {
           onChange={(isEnabled) => void setEnabled(isEnabled)}
         />
         <View style={styles.details}>
-          {wasDenied && (
-            <Banner
-              tone="warning"
-              message={t('nursery.micDenied')}
-              action={{ label: t('dawn.openSettings'), onPress: nursery.openMicSettings }}
-            />
-          )}
           {status !== null && (
             <View aria-live="polite">
               <IconNote

@@ -2,7 +2,7 @@ import type { Page } from '@playwright/test';
 
 import { MINUTE_MS } from '@/domain/time';
 import type { LaunchOptions } from '@/e2e/support/launchApp';
-import { createSession, createTrial } from '@/e2e/support/listening';
+import { createSession, createTrial, getButton } from '@/e2e/support/listening';
 import { advanceClock } from '@/e2e/support/phone';
 import { DAWN_ON, ENDED_TRIAL, SCHEDULE, reportStillness } from '@/e2e/support/nightData';
 import type { Translate } from '@/e2e/support/translate';
@@ -39,15 +39,15 @@ async function reopenTimer(page: Page, t: Translate, elapsedMin: number) {
   await clickButton(page, t('now.timerLabel', { status: '' }).trim());
 }
 
-async function showCrySection(page: Page, t: Translate) {
-  await page.getByText(t('nursery.notMonitor')).scrollIntoViewIfNeeded();
+function startPlayback(page: Page, t: Translate) {
+  return getButton(page, t('common.play')).last().click();
 }
 
 async function openNurseryWhilePlaying(page: Page, t: Translate) {
-  await page.getByRole('button', { name: t('common.play'), exact: true }).click();
+  await startPlayback(page, t);
   await page.getByRole('tab', { name: t('tabs.settings') }).click();
   await clickButton(page, t('settings.nursery'));
-  await showCrySection(page, t);
+  await page.getByText(t('nursery.notMonitor')).scrollIntoViewIfNeeded();
 }
 
 /** Clicks a corner, which neither the clock nor the strip covers. */
@@ -76,6 +76,14 @@ const TIMER_STATES: ScreenState[] = [
     name: 'timer-running',
     launch: { path: '/timer' },
     prepare: (page, t) => reopenTimer(page, t, 13),
+  },
+  {
+    name: 'timer-running-edited',
+    launch: { path: '/timer' },
+    async prepare(page, t) {
+      await reopenTimer(page, t, 13);
+      await page.getByRole('radio', { name: t('timer.settleToFloor') }).click();
+    },
   },
   {
     name: 'timer-fading',
@@ -125,13 +133,20 @@ const DAWN_STATES: ScreenState[] = [
       await page.getByRole('textbox').last().fill('75');
     },
   },
-  ...(['notificationsDenied', 'exactAlarmsDenied'] as const).map((alarmPermission) => ({
-    name:
-      alarmPermission === 'notificationsDenied'
-        ? 'dawn-notifications-denied'
-        : 'dawn-exact-alarms-denied',
-    launch: launchAsPro('/dawn', { data: { dawn: DAWN_ON }, simulation: { alarmPermission } }),
-  })),
+  {
+    name: 'dawn-notifications-denied',
+    launch: launchAsPro('/dawn', {
+      data: { dawn: DAWN_ON },
+      simulation: { alarmPermission: 'notificationsDenied' },
+    }),
+  },
+  {
+    name: 'dawn-exact-alarms-denied',
+    launch: launchAsPro('/dawn', {
+      data: { dawn: DAWN_ON },
+      simulation: { alarmPermission: 'exactAlarmsDenied' },
+    }),
+  },
   {
     name: 'dawn-trial-once-capped-testing',
     launch: {
@@ -146,6 +161,16 @@ const DAWN_STATES: ScreenState[] = [
   {
     name: 'dawn-trial-ended',
     launch: { path: '/dawn', data: { dawn: DAWN_ON, entitlement: ENDED_TRIAL } },
+  },
+  {
+    name: 'dawn-grace-period',
+    launch: {
+      path: '/dawn',
+      data: {
+        dawn: DAWN_ON,
+        entitlement: { ...ENDED_TRIAL, graceEndsAt: '2027-01-12T17:00:00.000Z' },
+      },
+    },
   },
   {
     name: 'dawn-snoozed',
@@ -199,7 +224,11 @@ const NURSERY_STATES: ScreenState[] = [
       await page.getByText(t('nursery.micDenied')).scrollIntoViewIfNeeded();
     },
   },
-  { name: 'nursery-review', launch: launchAsPro('/nursery', { rawData: { nursery: '{' } }) },
+  {
+    name: 'nursery-review',
+    launch: launchAsPro('/nursery', { rawData: { nursery: '{' } }),
+    prepare: (page, t) => clickButton(page, t('common.dismiss')),
+  },
   {
     name: 'nursery-trial-ended',
     launch: { path: '/nursery', data: { nursery: NURSERY, entitlement: ENDED_TRIAL } },
@@ -215,11 +244,7 @@ const BEDSIDE_STATES: ScreenState[] = [
   {
     name: 'bedside-controls',
     launch: launchBedside('02:17', { dawn: DAWN_ON }),
-    prepare: (page, t) =>
-      page
-        .getByRole('button', { name: t('common.play'), exact: true })
-        .last()
-        .click(),
+    prepare: startPlayback,
   },
   {
     name: 'bedside-red-listening',
@@ -228,11 +253,7 @@ const BEDSIDE_STATES: ScreenState[] = [
       dawn: DAWN_ON,
       bedside: { showSeconds: true },
     }),
-    prepare: (page, t) =>
-      page
-        .getByRole('button', { name: t('common.play'), exact: true })
-        .last()
-        .click(),
+    prepare: startPlayback,
   },
   {
     name: 'bedside-yellow',

@@ -5,7 +5,7 @@ import { getCountdownSchedule } from '@/domain/timer';
 import { getSelectionName, listSoundNames } from '@/i18n/names';
 import type { NowPlaying } from '@/services/audio';
 import type { Countdown, WidgetSnapshot } from '@/services/surfaces';
-import { selectActiveSelection, selectIsLocked } from '@/stores/selectors';
+import { selectActiveSelection, selectAudibleLayers, selectIsLocked } from '@/stores/selectors';
 
 import type { ControllerContext } from './context';
 import { createSynchronizer } from './createSynchronizer';
@@ -29,7 +29,12 @@ export function startSurfacesController(context: ControllerContext): void {
   function getNowPlaying(): NowPlaying | null {
     const isPlaying = stores.player.getState().status === 'playing';
     hasPlayed ||= isPlaying;
-    return hasPlayed ? { ...describeSelection(selectActiveSelection(stores)), isPlaying } : null;
+    if (!hasPlayed) return null;
+    const isAlarm = stores.wake.getState().birdsong === 'alone';
+    const selection = isAlarm
+      ? { layers: selectAudibleLayers(stores), sourceId: null }
+      : selectActiveSelection(stores);
+    return { ...describeSelection(selection), isPlaying };
   }
 
   /** The widget shows what its Play button would play. */
@@ -83,7 +88,11 @@ export function startSurfacesController(context: ControllerContext): void {
     synchronizers.forEach(({ synchronize }) => synchronize());
   }
 
-  observeStores(stores, ['player', 'library', 'entitlement', 'timer', 'device'], synchronizeAll);
+  observeStores(
+    stores,
+    ['player', 'library', 'entitlement', 'timer', 'device', 'wake'],
+    synchronizeAll,
+  );
   stores.session.subscribe((session, previous) => {
     if (session.masterVolume === previous.masterVolume) synchronizeAll();
   });

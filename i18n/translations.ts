@@ -20,36 +20,12 @@ const LOADERS: Record<Language, () => object> = {
   uk: () => require('@/locales/uk.json'),
   ar: () => require('@/locales/ar.json'),
   hi: () => require('@/locales/hi.json'),
-  id: () => ({
-    ...require('@/locales/en.json'),
-    ...require('./night.json'),
-    ...require('./time.json'),
-  }),
-  vi: () => ({
-    ...require('@/locales/en.json'),
-    ...require('./night.json'),
-    ...require('./time.json'),
-  }),
-  ja: () => ({
-    ...require('@/locales/en.json'),
-    ...require('./night.json'),
-    ...require('./time.json'),
-  }),
-  ko: () => ({
-    ...require('@/locales/en.json'),
-    ...require('./night.json'),
-    ...require('./time.json'),
-  }),
-  'zh-Hans': () => ({
-    ...require('@/locales/en.json'),
-    ...require('./night.json'),
-    ...require('./time.json'),
-  }),
-  'zh-Hant': () => ({
-    ...require('@/locales/en.json'),
-    ...require('./night.json'),
-    ...require('./time.json'),
-  }),
+  id: () => require('@/locales/id.json'),
+  vi: () => require('@/locales/vi.json'),
+  ja: () => require('@/locales/ja.json'),
+  ko: () => require('@/locales/ko.json'),
+  'zh-Hans': () => require('@/locales/zh-Hans.json'),
+  'zh-Hant': () => require('@/locales/zh-Hant.json'),
 };
 
 export function loadTranslation(language: Language): object {

@@ -37,6 +37,10 @@ describe('with playback stopped', () => {
     ]);
   });
 
+  test('the lock screen names the birdsong', async () => {
+    expect((await startRinging()).audio.nowPlaying?.title).toBe('Birdsong');
+  });
+
   test('the cap limits the birdsong', async () => {
     const phone = await startRinging();
     phone.controllers.nursery.setVolumeCap(0.3);

@@ -6,7 +6,7 @@ export const radii = { sm: 16, md: 24, lg: 32, pill: 999 } as const;
 export const sizes = {
   touchTarget: 44,
   button: 52,
-  row: 52,
+  row: 56,
   screenMargin: 20,
   /** Forms, sheets and lists stop growing here, on a tablet or in landscape. */
   maxContentWidth: 560,

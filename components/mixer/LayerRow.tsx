@@ -46,7 +46,14 @@ export const LayerRow = memo(function LayerRow({
         )}
         <View style={styles.controls}>
           <View style={styles.header}>
-            <View style={styles.name}>
+            <View
+              accessible
+              accessibilityActions={
+                isRemovable ? [{ name: 'remove', label: t('mixer.remove') }] : []
+              }
+              onAccessibilityAction={removeLayer}
+              style={styles.name}
+            >
               <Text preset="subheading">{sound}</Text>
             </View>
             {isRemovable && (

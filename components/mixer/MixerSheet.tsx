@@ -11,7 +11,7 @@ import { useActiveSoundIds } from '@/hooks/useActiveMix';
 import { usePreviewEndMs } from '@/hooks/useCountdowns';
 import { useIsUnlocked } from '@/hooks/useEntitlement';
 import { openProSheet } from '@/hooks/useProNavigation';
-import { useControllers } from '@/hooks/useRuntime';
+import { useAppStore, useControllers } from '@/hooks/useRuntime';
 
 import { LayerRow } from './LayerRow';
 import { MIXER_MAX_HEIGHT_FRACTION } from './mixerHeight';
@@ -26,6 +26,7 @@ export function MixerSheet(): ReactElement {
   const soundIds = useActiveSoundIds();
   const isUnlocked = useIsUnlocked();
   const isPreviewing = usePreviewEndMs() !== null;
+  const hasWriteFailed = useAppStore('notice', ({ notices }) => notices.includes('saveFailed'));
   const [isNaming, setIsNaming] = useState(false);
   const [savedName, setSavedName] = useState<string | null>(null);
   const hasSeveralLayers = soundIds.length > 1;
@@ -43,7 +44,7 @@ export function MixerSheet(): ReactElement {
 
   const footer = (
     <>
-      {savedName !== null && (
+      {savedName !== null && !hasWriteFailed && (
         <Banner tone="success" message={t('mixer.saved', { name: savedName })} />
       )}
       <ButtonRow>

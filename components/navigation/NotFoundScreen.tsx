@@ -7,7 +7,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Sky } from '@/components/sky/Sky';
 import { Button } from '@/components/ui/Button';
 import { createLayer } from '@/domain/sound';
-import { colors } from '@/theme';
+import { colors, spacing } from '@/theme';
 
 import { SkyMessage } from './SkyMessage';
 
@@ -17,11 +17,15 @@ export function NotFoundScreen(): ReactElement {
   const { t } = useTranslation();
   const insets = useSafeAreaInsets();
   return (
-    <View style={[styles.root, { paddingTop: insets.top, paddingBottom: insets.bottom }]}>
+    <View style={[styles.root, { paddingTop: insets.top }]}>
       <View style={StyleSheet.absoluteFill}>
         <Sky layers={FOG_LAYERS} isPlaying={false} isVisible />
       </View>
-      <SkyMessage title={t('notFound.title')} message={t('notFound.message')}>
+      <SkyMessage
+        title={t('notFound.title')}
+        message={t('notFound.message')}
+        bottomPadding={insets.bottom + spacing.xxxl}
+      >
         <Button
           icon="moon-outline"
           label={t('notFound.goHome')}

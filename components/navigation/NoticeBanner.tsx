@@ -1,4 +1,4 @@
-import { router } from 'expo-router';
+import { router, useIsFocused } from 'expo-router';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet } from 'react-native';
@@ -8,13 +8,15 @@ import { Banner } from '@/components/ui/Banner';
 import { useAppStore, useControllers } from '@/hooks/useRuntime';
 import { sizes, spacing } from '@/theme';
 
-/** Shows the oldest notice until the user dismisses it. */
-export function NoticeBanner(): ReactElement | null {
+/** Shows the oldest notice, below the status bar, until the user dismisses it. */
+export function NoticeBanner({ isOverlay = false }: { isOverlay?: boolean }): ReactElement | null {
   const { t } = useTranslation();
   const insets = useSafeAreaInsets();
   const { notices } = useControllers();
   const notice = useAppStore('notice', (state) => state.notices.at(0));
-  if (notice === undefined) return null;
+  // Only the top screen shows it, so that it is announced once.
+  const isFocused = useIsFocused();
+  if (notice === undefined || !isFocused) return null;
 
   const reviewAction = {
     label: t('settings.reviewNursery'),
@@ -26,7 +28,7 @@ export function NoticeBanner(): ReactElement | null {
   return (
     <ScrollView
       alwaysBounceVertical={false}
-      style={[styles.overlay, { top: insets.top + spacing.sm }]}
+      style={[styles.notice, isOverlay && styles.overlay, { marginTop: insets.top + spacing.sm }]}
     >
       <Banner
         message={t(`notices.${notice}`)}
@@ -39,11 +41,13 @@ export function NoticeBanner(): ReactElement | null {
 }
 
 const styles = StyleSheet.create({
-  overlay: {
-    position: 'absolute',
+  overlay: { position: 'absolute', top: 0 },
+  notice: {
+    flexGrow: 0,
+    flexShrink: 0,
     width: '100%',
     maxWidth: sizes.maxContentWidth,
-    maxHeight: '60%',
+    maxHeight: '40%',
     alignSelf: 'center',
     paddingHorizontal: spacing.md,
   },

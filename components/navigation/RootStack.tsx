@@ -51,7 +51,9 @@ export function RootStack(): ReactElement {
           <DirectionView>
             <Stack
               screenOptions={{ headerShown: false }}
-              screenLayout={({ children }) => <StackScene>{children}</StackScene>}
+              screenLayout={({ route, children }) => (
+                <StackScene routeName={route.name}>{children}</StackScene>
+              )}
             >
               <Stack.Screen name="(tabs)" />
               {SHEET_ROUTES.map((name) => (

@@ -4,16 +4,22 @@ import { StyleSheet, View } from 'react-native';
 
 import { NoticeBanner } from './NoticeBanner';
 
+interface StackSceneProps {
+  routeName: string;
+  children: ReactNode;
+}
+
 /**
  * Wraps each screen of the root stack. A covered screen takes no focus. The top screen shows the
  * notices, since iOS presents a modal route above anything that the root layout draws.
  */
-export function StackScene({ children }: { children: ReactNode }): ReactElement {
+export function StackScene({ routeName, children }: StackSceneProps): ReactElement {
   const isFocused = useIsFocused();
   return (
     <View inert={!isFocused} style={styles.scene}>
       {children}
-      {isFocused && <NoticeBanner />}
+      {/* The tabs make room for the banner themselves. */}
+      {routeName !== '(tabs)' && <NoticeBanner isOverlay />}
     </View>
   );
 }

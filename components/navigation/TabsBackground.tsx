@@ -8,6 +8,7 @@ import { useAppStore } from '@/hooks/useRuntime';
 import { colors, durationsMs } from '@/theme';
 
 import { LiveSky } from './LiveSky';
+import { NoticeBanner } from './NoticeBanner';
 
 /** These sheets open over the bare sky. Any other route leaves little or none of it in view. */
 const SKY_SHEET_ROUTES = ['mixer', 'add-sound', 'timer'];
@@ -41,6 +42,7 @@ export function TabsBackground({ tabName, children }: TabsBackgroundProps): Reac
         <Backdrop />
       </Animated.View>
       <Animated.View style={[styles.content, FADE_STYLE, { opacity: areTabsHidden ? 0 : 1 }]}>
+        <NoticeBanner />
         {children}
       </Animated.View>
     </View>

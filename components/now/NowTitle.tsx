@@ -22,6 +22,7 @@ export function NowTitle(): ReactElement {
         isCentered
         numberOfLines={2}
         maxFontSizeMultiplier={1.5}
+        style={styles.shadowed}
       >
         {soundNames === name ? status : soundNames}
       </Text>
@@ -29,6 +30,7 @@ export function NowTitle(): ReactElement {
         role="heading"
         preset={name.length > SHORT_NAME_MAX_LENGTH ? 'heading' : 'display'}
         isCentered
+        style={styles.shadowed}
       >
         {name}
       </Text>
@@ -36,4 +38,8 @@ export function NowTitle(): ReactElement {
   );
 }
 
-const styles = StyleSheet.create({ title: { gap: spacing.xxs } });
+const styles = StyleSheet.create({
+  title: { gap: spacing.xxs },
+  // A notice or large text can push the name below the sky's own scrim.
+  shadowed: { textShadowColor: colors.scrim, textShadowRadius: 8 },
+});

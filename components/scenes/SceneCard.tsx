@@ -15,13 +15,14 @@ import { applyOpacity, colors, radii, spacing } from '@/theme';
 import { listShortSoundNames } from './shortSoundNames';
 
 const HEIGHT_RATIO = 1.28;
-const MAX_PICTURE_HEIGHT = 240;
+const MAX_PICTURE_HEIGHT = 300;
 const SCRIM_COLOR = applyOpacity(colors.ground, 0.66);
 
 interface SceneCardProps {
   scene: Scene;
   width: number;
   isCurrent: boolean;
+  isPlaying: boolean;
   isLocked: boolean;
   onPlay: (scene: Scene) => void;
 }
@@ -30,6 +31,7 @@ export const SceneCard = memo(function SceneCard({
   scene,
   width,
   isCurrent,
+  isPlaying,
   isLocked,
   onPlay,
 }: SceneCardProps): ReactElement {
@@ -61,7 +63,7 @@ export const SceneCard = memo(function SceneCard({
             {listShortSoundNames(t, scene.layers)}
           </Text>
         </View>
-        {(isLocked || isCurrent) && (
+        {(isLocked || isPlaying) && (
           <TileBadge kind={isLocked ? 'locked' : 'playing'} size={28} inset={10} />
         )}
       </PictureFrame>

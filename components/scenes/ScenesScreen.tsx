@@ -8,9 +8,9 @@ import { useTabColumn } from '@/components/navigation/useTabColumn';
 import { MINI_PLAYER_CLEARANCE, MiniPlayer } from '@/components/player/MiniPlayer';
 import { SectionLabel } from '@/components/ui/SectionLabel';
 import { useLayout } from '@/components/ui/useLayout';
-import { findScene, SCENES } from '@/data/catalog';
-import { CATEGORIES, type Scene } from '@/domain/sound';
-import { useActiveSourceId } from '@/hooks/useActiveMix';
+import { SCENES } from '@/data/catalog';
+import { CATEGORIES, type Category, type Scene } from '@/domain/sound';
+import { useActiveSourceId, useIsPlaying } from '@/hooks/useActiveMix';
 import { useIsUnlocked } from '@/hooks/useEntitlement';
 import { usePlayActions } from '@/hooks/usePlayActions';
 import { spacing } from '@/theme';
@@ -21,20 +21,23 @@ import { SingleSounds } from './SingleSounds';
 
 const MAX_WIDTH = 900;
 const CARD_GAP = spacing.md;
-const PREFERRED_CARD_WIDTH = 180;
+const PHONE_CARD_WIDTH = 180;
+const TABLET_CARD_WIDTH = 250;
 
 export function ScenesScreen(): ReactElement {
   const { t } = useTranslation();
-  const { fontScale } = useLayout();
+  const { fontScale, isTablet } = useLayout();
   const { topInset, contentWidth, columnStyle } = useTabColumn(MAX_WIDTH);
   const { playSelection } = usePlayActions();
   const sourceId = useActiveSourceId();
+  const isPlaying = useIsPlaying();
   const isUnlocked = useIsUnlocked();
-  const [category, setCategory] = useState(findScene(sourceId)?.category ?? CATEGORIES[0]);
+  const [category, setCategory] = useState<Category>(CATEGORIES[0]);
   const listRef = useRef<FlatList<Scene>>(null);
   useScrollToTop(listRef);
 
-  const columnCount = Math.max(1, Math.round(contentWidth / (PREFERRED_CARD_WIDTH * fontScale)));
+  const preferredWidth = (isTablet ? TABLET_CARD_WIDTH : PHONE_CARD_WIDTH) * fontScale;
+  const columnCount = Math.max(1, Math.round(contentWidth / preferredWidth));
   const cardWidth = Math.floor((contentWidth - CARD_GAP * (columnCount - 1)) / columnCount);
   const playScene = useCallback(
     ({ id, layers }: Scene) => playSelection({ layers, sourceId: id }),
@@ -65,6 +68,7 @@ export function ScenesScreen(): ReactElement {
             scene={item}
             width={cardWidth}
             isCurrent={item.id === sourceId}
+            isPlaying={isPlaying && item.id === sourceId}
             isLocked={item.isPro && !isUnlocked}
             onPlay={playScene}
           />

@@ -5,7 +5,7 @@ import { StyleSheet, View } from 'react-native';
 import { SectionLabel } from '@/components/ui/SectionLabel';
 import { SOUNDS } from '@/data/catalog';
 import { type Category, createLayer } from '@/domain/sound';
-import { useActiveSoundIds } from '@/hooks/useActiveMix';
+import { useActiveSoundIds, useIsPlaying } from '@/hooks/useActiveMix';
 import { useIsUnlocked } from '@/hooks/useEntitlement';
 import { usePlayActions } from '@/hooks/usePlayActions';
 import { spacing } from '@/theme';
@@ -27,6 +27,8 @@ export function SingleSounds({
   const { t } = useTranslation();
   const { playSelection } = usePlayActions();
   const activeIds = useActiveSoundIds();
+  const soloId = activeIds.length === 1 ? activeIds[0] : null;
+  const isPlaying = useIsPlaying();
   const isUnlocked = useIsUnlocked();
   return (
     <>
@@ -37,7 +39,8 @@ export function SingleSounds({
             key={id}
             soundId={id}
             width={columnWidth}
-            isCurrent={activeIds.length === 1 && activeIds[0] === id}
+            isCurrent={id === soloId}
+            isPlaying={isPlaying && id === soloId}
             isLocked={isPro && !isUnlocked}
             onPress={() => playSelection({ layers: [createLayer(id)], sourceId: null })}
           />

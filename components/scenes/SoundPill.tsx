@@ -18,6 +18,7 @@ interface SoundPillProps {
   soundId: SoundId;
   width: number;
   isCurrent: boolean;
+  isPlaying: boolean;
   isLocked: boolean;
   onPress: () => void;
 }
@@ -27,6 +28,7 @@ export function SoundPill({
   soundId,
   width,
   isCurrent,
+  isPlaying,
   isLocked,
   onPress,
 }: SoundPillProps): ReactElement {
@@ -42,7 +44,7 @@ export function SoundPill({
     >
       <PictureFrame radius={radii.sm - PADDING} style={styles.thumbnail}>
         <SoundThumbnail soundId={soundId} style={StyleSheet.absoluteFill} />
-        {(isLocked || isCurrent) && (
+        {(isLocked || isPlaying) && (
           <TileBadge
             kind={isLocked ? 'locked' : 'playing'}
             size={BADGE_SIZE}

@@ -52,6 +52,7 @@ export function Button({
       style={[
         styles.button,
         isCompact && styles.compact,
+        isBusy && styles.busy,
         isInRow && styles.inRow,
         { backgroundColor: fill, borderColor: border },
         variant === 'primary' && styles.borderless,
@@ -88,6 +89,7 @@ const styles = StyleSheet.create({
   },
   compact: { minHeight: sizes.touchTarget, paddingHorizontal: spacing.lg },
   inRow: { paddingHorizontal: spacing.md, gap: spacing.xs + 2 },
+  busy: { opacity: 1 },
   borderless: { borderWidth: 0 },
   label: { flexShrink: 1 },
 });

@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { type LayoutChangeEvent, type StyleProp, StyleSheet, type ViewStyle } from 'react-native';
+import { type StyleProp, StyleSheet, type ViewStyle } from 'react-native';
 
 import { colors, radii, sizes, spacing } from '@/theme';
 
@@ -21,7 +21,6 @@ interface ChipProps {
   tone?: keyof typeof SELECTED_COLORS;
   /** The full name, when `label` is an abbreviation. */
   accessibilityLabel?: string;
-  onLayout?: (event: LayoutChangeEvent) => void;
   style?: StyleProp<ViewStyle>;
 }
 
@@ -32,7 +31,6 @@ export function Chip({
   role = 'radio',
   tone = 'selection',
   accessibilityLabel = label,
-  onLayout,
   style,
 }: ChipProps): ReactElement {
   const { content, fill, border } = isSelected ? SELECTED_COLORS[tone] : UNSELECTED_COLORS;
@@ -42,7 +40,6 @@ export function Chip({
       aria-label={accessibilityLabel}
       aria-checked={isSelected}
       onPress={onPress}
-      onLayout={onLayout}
       style={[styles.chip, { backgroundColor: fill, borderColor: border }, style]}
     >
       <Text preset="label" color={content} isCentered>

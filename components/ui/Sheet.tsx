@@ -14,7 +14,7 @@ import { useIsEntering } from './useIsEntering';
 import { useLayout } from './useLayout';
 import { useSheetMotion } from './useSheetMotion';
 
-const FULL_HEIGHT = 800;
+const FULL_HEIGHT = 900;
 /** The header does not scroll, so it grows less than the content. */
 const MAX_SUBTITLE_SCALE = 1.4;
 
@@ -56,7 +56,8 @@ export function Sheet({
   const { t } = useTranslation();
   const insets = useSafeAreaInsets();
   const { height, isShort } = useLayout();
-  const hasPinnedFooter = isFooterPinned || !isShort;
+  const hasPinnedFooter = Boolean(footer) && (isFooterPinned || !isShort);
+  const bottomInsetStyle = { marginBottom: insets.bottom };
   const isEntering = useIsEntering();
   const { offset, dragGesture, dismiss } = useSheetMotion();
   const sheetStyle = useAnimatedStyle(() => ({ transform: [{ translateY: offset.get() }] }));
@@ -124,13 +125,12 @@ export function Sheet({
           contentContainerStyle={styles.scrollContent}
         >
           {hero}
-          <View style={styles.content}>
+          <View style={[styles.content, !hasPinnedFooter && bottomInsetStyle]}>
             {children}
             {!hasPinnedFooter && footer}
           </View>
         </ScrollView>
-        {hasPinnedFooter && footer ? <View style={styles.footer}>{footer}</View> : null}
-        <View style={{ height: insets.bottom }} />
+        {hasPinnedFooter && <View style={[styles.footer, bottomInsetStyle]}>{footer}</View>}
       </Animated.View>
       {isEntering && <View style={StyleSheet.absoluteFill} />}
     </KeyboardAvoidingView>

@@ -20,9 +20,9 @@ export function Touchable({ style, ...pressableProps }: TouchableProps): ReactEl
       role="button"
       {...pressableProps}
       style={({ pressed }) => [
-        style,
         pressed && styles.pressed,
         pressableProps.disabled && styles.disabled,
+        style,
       ]}
     />
   );

@@ -3,6 +3,7 @@ import { useWindowDimensions } from 'react-native';
 const LARGE_TEXT_MIN_SCALE = 1.3;
 const SHORT_MAX_HEIGHT = 480;
 const COMPACT_MAX_HEIGHT = 640;
+const TABLET_MIN_SIDE = 600;
 const NARROW_MAX_WIDTH = 350;
 
 interface Layout {
@@ -11,6 +12,7 @@ interface Layout {
   fontScale: number;
   isLargeText: boolean;
   isNarrow: boolean;
+  isTablet: boolean;
   /** A small phone, or any phone in landscape. */
   isCompactHeight: boolean;
   /** Few lines of text fit: a phone in landscape, or large text. Nothing should be pinned. */
@@ -26,6 +28,7 @@ export function useLayout(): Layout {
     fontScale,
     isLargeText: fontScale >= LARGE_TEXT_MIN_SCALE,
     isNarrow: width <= NARROW_MAX_WIDTH,
+    isTablet: Math.min(width, height) >= TABLET_MIN_SIDE,
     isCompactHeight: height <= COMPACT_MAX_HEIGHT,
     isShort: height / fontScale <= SHORT_MAX_HEIGHT,
     isPhoneLandscape: width > height && height <= SHORT_MAX_HEIGHT,

@@ -73,7 +73,7 @@ const openNow: Step = (page, t) => page.getByRole('tab', { name: t('tabs.now') }
 const swipeFire: Step = (page, t) =>
   startRowSwipe(page, t('mixer.volumeLabel', { sound: t('sounds.fire.name') }), -100);
 const scrollToEnd: Step = (page, t) =>
-  page.getByText(t('settings.privacyTitle')).scrollIntoViewIfNeeded();
+  page.getByText(t('settings.privacyTitle')).evaluate((element) => element.scrollIntoView());
 
 export const LISTENING_STATES: ScreenState[] = [
   defineState('now-cold-start', {}),
@@ -108,7 +108,11 @@ export const LISTENING_STATES: ScreenState[] = [
   defineState('notice-headphones', {}, play, (page) =>
     emitAudioEvent(page, { type: 'outputDisconnected' }),
   ),
-  defineState('notice-nursery-unreadable', { rawData: { nursery: '{' } }),
+  defineState(
+    'notice-nursery-unreadable',
+    { rawData: { nursery: '{' } },
+    pressButton('common.dismiss'),
+  ),
 
   defineState('mixer-one-layer', { path: '/mixer' }),
   defineState('mixer-three-layers', { path: '/mixer', isPro: true, data: THREE_LAYERS }),
@@ -225,6 +229,6 @@ export const LISTENING_STATES: ScreenState[] = [
     { path: '/settings', isPro: true, simulation: { isIconFailing: true } },
     pressByName('radio', 'appIcons.aurora'),
   ),
-  defineState('language', { path: '/language' }),
+  defineState('language', { path: '/settings' }, pressByName('button', 'settings.language')),
   defineState('not-found', { path: '/no-such-route' }),
 ];

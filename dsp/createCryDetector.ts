@@ -44,7 +44,7 @@ function assertValidOptions({ sampleRate, sensitivity }: CryDetectorOptions): vo
 /** One such sample would stay in the filters and the baseline, and disable detection for good. */
 function assertFiniteSamples(samples: Float32Array): void {
   let sum = 0;
-  for (let index = 0; index < samples.length; index++) sum += samples[index];
+  for (let index = samples.length - 1; index >= 0; index--) sum += samples[index];
   if (!Number.isFinite(sum)) throw new RangeError('samples must not contain NaN or Infinity');
 }
 

@@ -21,9 +21,9 @@ interface Thresholds {
 }
 
 const THRESHOLDS: Record<CrySensitivity, Thresholds> = {
-  low: { maximumRoughnessCents: 35, minimumCryBurstCount: 3, otherSecondsPerCryBurst: 0.4 },
-  medium: { maximumRoughnessCents: 38, minimumCryBurstCount: 2, otherSecondsPerCryBurst: 0.75 },
-  high: { maximumRoughnessCents: 50, minimumCryBurstCount: 2, otherSecondsPerCryBurst: 2 },
+  low: { maximumRoughnessCents: 38, minimumCryBurstCount: 3, otherSecondsPerCryBurst: 0.65 },
+  medium: { maximumRoughnessCents: 38, minimumCryBurstCount: 2, otherSecondsPerCryBurst: 0.65 },
+  high: { maximumRoughnessCents: 50, minimumCryBurstCount: 2, otherSecondsPerCryBurst: 1.5 },
 };
 
 function isWithin(value: number, range: { minimum: number; maximum: number }): boolean {

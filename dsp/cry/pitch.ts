@@ -3,52 +3,71 @@ import { BIN_WIDTH_HZ } from './spectrum';
 /** The search is wider than the cry band, so that speech and cats are found at their own pitch. */
 const MINIMUM_PITCH_HZ = 100;
 const MAXIMUM_PITCH_HZ = 1_200;
-const PITCH_STEP_RATIO = 1.02;
+const COMBS_PER_OCTAVE = 35;
 const MAXIMUM_HARMONIC_HZ = 3_000;
 /** The least comb score of a voiced frame. Tracking discards the chance scores of noise. */
 const MINIMUM_SCORE_DB = 7;
 
-/** The bins of one candidate pitch. Valleys lie between the harmonics, and one at each end. */
+/** The bins of one candidate pitch: its multiples, and the valleys halfway between them. */
 interface Comb {
   harmonicBins: number[];
   valleyBins: number[];
-  /** 1/√(harmonic count), which makes a true pitch score higher than its subharmonics. */
-  scale: number;
+  /** The score is the mean harmonic minus the mean valley, times √(harmonic count). */
+  harmonicWeight: number;
+  valleyWeight: number;
+}
+
+function listBins(pitchHz: number, firstMultiple: number): number[] {
+  const length = Math.floor(MAXIMUM_HARMONIC_HZ / pitchHz - firstMultiple) + 1;
+  return Array.from({ length }, (_, index) =>
+    Math.round(((firstMultiple + index) * pitchHz) / BIN_WIDTH_HZ),
+  );
 }
 
 function createComb(pitchHz: number): Comb {
-  const harmonicCount = Math.floor(MAXIMUM_HARMONIC_HZ / pitchHz);
-  const listBins = (length: number, firstMultiple: number): number[] =>
-    Array.from({ length }, (_, index) =>
-      Math.round(((firstMultiple + index) * pitchHz) / BIN_WIDTH_HZ),
-    );
+  const harmonicBins = listBins(pitchHz, 1);
+  const valleyBins = listBins(pitchHz, 0.5);
+  // This scale makes a true pitch score higher than both its multiples and its subharmonics.
+  const scale = Math.sqrt(harmonicBins.length);
   return {
-    harmonicBins: listBins(harmonicCount, 1),
-    valleyBins: listBins(harmonicCount + 1, 0.5),
-    scale: 1 / Math.sqrt(harmonicCount),
+    harmonicBins,
+    valleyBins,
+    harmonicWeight: scale / harmonicBins.length,
+    valleyWeight: scale / valleyBins.length,
   };
 }
 
+/** From the highest pitch to the lowest. */
 const COMBS = Array.from(
-  { length: Math.ceil(Math.log(MAXIMUM_PITCH_HZ / MINIMUM_PITCH_HZ) / Math.log(PITCH_STEP_RATIO)) },
-  (_, index) => createComb(MINIMUM_PITCH_HZ * PITCH_STEP_RATIO ** index),
+  { length: Math.ceil(COMBS_PER_OCTAVE * Math.log2(MAXIMUM_PITCH_HZ / MINIMUM_PITCH_HZ)) },
+  (_, index) => createComb(MAXIMUM_PITCH_HZ / 2 ** (index / COMBS_PER_OCTAVE)),
 );
 
-/** Scores each comb by how far its harmonics stand above the valleys on both sides. */
+/** Scratch memory of `findBestComb`: each comb's sum over its harmonics and its valleys. */
+const combTotals = new Float32Array(COMBS.length);
+
+function sumBins(excessDb: Float32Array, bins: number[]): number {
+  let sum = 0;
+  for (let index = bins.length - 1; index >= 0; index--) sum += excessDb[bins[index]];
+  return sum;
+}
+
 function findBestComb(excessDb: Float32Array): Comb | null {
   let bestComb: Comb | null = null;
   let bestScore = MINIMUM_SCORE_DB;
-  for (let combIndex = 0; combIndex < COMBS.length; combIndex++) {
-    const comb = COMBS[combIndex];
-    const { harmonicBins, valleyBins } = comb;
-    const harmonicCount = harmonicBins.length;
-    // An inner valley borders two harmonics, and an end valley one.
-    let sum = (excessDb[valleyBins[0]] - excessDb[valleyBins[harmonicCount]]) / 2;
-    for (let index = 0; index < harmonicCount; index++) {
-      sum += excessDb[harmonicBins[index]] - excessDb[valleyBins[index]];
-    }
-    if (sum * comb.scale > bestScore) {
-      bestScore = sum * comb.scale;
+  const combCount = COMBS.length;
+  for (let index = 0; index < combCount; index++) {
+    const comb = COMBS[index];
+    // A comb's harmonics are the harmonics and the valleys of the comb one octave above it.
+    const harmonicSum =
+      index < COMBS_PER_OCTAVE
+        ? sumBins(excessDb, comb.harmonicBins)
+        : combTotals[index - COMBS_PER_OCTAVE];
+    const valleySum = sumBins(excessDb, comb.valleyBins);
+    combTotals[index] = harmonicSum + valleySum;
+    const score = harmonicSum * comb.harmonicWeight - valleySum * comb.valleyWeight;
+    if (score > bestScore) {
+      bestScore = score;
       bestComb = comb;
     }
   }
@@ -71,8 +90,7 @@ function fitPitchHz(excessDb: Float32Array, { harmonicBins, valleyBins }: Comb):
   let numerator = 0;
   let denominator = 0;
   for (let index = 0; index < harmonicBins.length; index++) {
-    const valleyDb = (excessDb[valleyBins[index]] + excessDb[valleyBins[index + 1]]) / 2;
-    const contrastDb = excessDb[harmonicBins[index]] - valleyDb;
+    const contrastDb = excessDb[harmonicBins[index]] - excessDb[valleyBins[index]];
     const peakHz = contrastDb > 0 ? locatePeakHz(excessDb, harmonicBins[index]) : null;
     if (peakHz === null) continue;
     const harmonic = index + 1;

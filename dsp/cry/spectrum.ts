@@ -3,8 +3,8 @@ import FFT from 'fft.js';
 import { ANALYSIS_SAMPLE_RATE, FRAME_SECONDS, WINDOW_SAMPLE_COUNT } from './frames';
 
 export const BIN_WIDTH_HZ = ANALYSIS_SAMPLE_RATE / WINDOW_SAMPLE_COUNT;
-/** Up to 3.6 kHz. Resampling filters shape the band above it. */
-const BIN_COUNT = 116;
+/** Up to 3.1 kHz, which covers the highest harmonic that the pitch search reads. */
+const BIN_COUNT = 100;
 /** Bins below 125 Hz hold rumble and mains hum, which must not count as the spectral peak. */
 const FIRST_PEAK_BIN = 4;
 
@@ -33,7 +33,7 @@ function applyWindow(frame: Float32Array, window: Float32Array, output: Float32A
 }
 
 /** Fills `powers` from the interleaved complex `spectrum`, and returns the peak power. */
-function computePowers(spectrum: number[], powers: Float32Array): number {
+function computePowers(spectrum: Float32Array, powers: Float32Array): number {
   let peakPower = 0;
   for (let bin = 0; bin < BIN_COUNT; bin++) {
     const real = spectrum[2 * bin];
@@ -45,6 +45,23 @@ function computePowers(spectrum: number[], powers: Float32Array): number {
   return peakPower;
 }
 
+/** Fills `excessDb`, then moves each baseline one step towards its bin's power. */
+function compareWithBaselines(
+  powers: Float32Array,
+  baselines: Float32Array,
+  floorPower: number,
+  excessDb: Float32Array,
+): void {
+  const { log10 } = Math;
+  for (let bin = 0; bin < BIN_COUNT; bin++) {
+    const power = powers[bin];
+    const baseline = baselines[bin];
+    const ratio = power / (MEAN_TO_BASELINE_RATIO * baseline + floorPower);
+    excessDb[bin] = ratio > 1 ? 10 * log10(ratio) : 0;
+    baselines[bin] = baseline * (power > baseline ? RISE_FACTOR : FALL_FACTOR);
+  }
+}
+
 /**
  * Returns a function that gives, for each bin of a frame, how many decibels it exceeds the
  * background by, or 0. The background adapts to steady sound, such as the app's own playback.
@@ -53,7 +70,7 @@ function computePowers(spectrum: number[], powers: Float32Array): number {
 export function createSpectrumAnalyzer(): (frame: Float32Array) => Float32Array {
   const fft = new FFT(WINDOW_SAMPLE_COUNT);
   const windowedFrame = new Float32Array(WINDOW_SAMPLE_COUNT);
-  const spectrum: number[] = fft.createComplexArray();
+  const spectrum = new Float32Array(2 * WINDOW_SAMPLE_COUNT);
   const powers = new Float32Array(BIN_COUNT);
   const baselines = new Float32Array(BIN_COUNT);
   const excessDb = new Float32Array(BIN_COUNT);
@@ -71,14 +88,7 @@ export function createSpectrumAnalyzer(): (frame: Float32Array) => Float32Array 
     const floorPower = computePowers(spectrum, powers) * DYNAMIC_RANGE_POWER_RATIO;
     if (++frameCount <= WARM_UP_FRAME_COUNT) averageBaselines();
 
-    const { log10 } = Math;
-    for (let bin = 0; bin < BIN_COUNT; bin++) {
-      const power = powers[bin];
-      const baseline = baselines[bin];
-      const ratio = power / (MEAN_TO_BASELINE_RATIO * baseline + floorPower);
-      excessDb[bin] = ratio > 1 ? 10 * log10(ratio) : 0;
-      baselines[bin] = baseline * (power > baseline ? RISE_FACTOR : FALL_FACTOR);
-    }
+    compareWithBaselines(powers, baselines, floorPower, excessDb);
     return excessDb;
   };
 }

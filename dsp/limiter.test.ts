@@ -1,24 +1,24 @@
-import fc from 'fast-check';
+import { assert, double, property } from 'fast-check';
 
 import { createLimiterCurve, limitBus, LIMITER_HEADROOM, limitSample } from './limiter';
 
-const anySample = fc.double({ noNaN: true });
+const anySample = double({ noNaN: true });
 
 it('passes normal levels unchanged', () => {
-  fc.assert(
-    fc.property(
-      fc.double({ min: -0.7, max: 0.7, noNaN: true }),
+  assert(
+    property(
+      double({ min: -0.7, max: 0.7, noNaN: true }),
       (sample) => limitSample(sample) === sample,
     ),
   );
 });
 
 it('never exceeds ±1', () => {
-  fc.assert(fc.property(anySample, (sample) => Math.abs(limitSample(sample)) <= 1));
+  assert(property(anySample, (sample) => Math.abs(limitSample(sample)) <= 1));
 });
 
 it('treats both polarities alike', () => {
-  fc.assert(fc.property(anySample, (sample) => limitSample(-sample) === -limitSample(sample)));
+  assert(property(anySample, (sample) => limitSample(-sample) === -limitSample(sample)));
 });
 
 it('has no corner at the knee', () => {

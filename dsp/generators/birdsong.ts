@@ -29,6 +29,8 @@ const PHRASE = {
   newBirdProbability: 0.06,
 };
 const BUZZ_HZ = 70;
+/** No note is steady: the pressure in the syrinx wavers. */
+const WAVER = { lowHz: 14, highHz: 40, pitchDepth: 0.012, levelDepth: 0.25 };
 const HARMONIC_RATIO = 0.025;
 /** Reflections from trunks and leaves. */
 const TREES = { sizeSeconds: 0.045, decaySeconds: 0.73, wetGain: 0.16 };
@@ -61,6 +63,8 @@ export function createBirdsong({ output, random }: ModelContext): RenderQuantum 
     const { startHz, middleHz, endHz, durationSeconds, buzzDepth } = syllable;
     const bowHz = 4 * middleHz - 2 * (startHz + endHz);
     const buzzAngle = 2 * Math.PI * BUZZ_HZ * durationSeconds;
+    const waverAngle =
+      2 * Math.PI * random.drawUniform(WAVER.lowHz, WAVER.highHz) * durationSeconds;
     const skew = random.drawUniform(-0.6, 0.6);
     addChirp(output, {
       delaySeconds,
@@ -70,8 +74,13 @@ export function createBirdsong({ output, random }: ModelContext): RenderQuantum 
       getFrequencyHz: (fraction) =>
         pitch *
         (startHz + fraction * (endHz - startHz + bowHz * (1 - fraction))) *
-        (1 + buzzDepth * Math.sin(buzzAngle * fraction)),
-      getLevel: (fraction) => Math.sin(Math.PI * fraction) * (1 + skew * (2 * fraction - 1)),
+        (1 +
+          buzzDepth * Math.sin(buzzAngle * fraction) +
+          WAVER.pitchDepth * Math.sin(waverAngle * fraction)),
+      getLevel: (fraction) =>
+        Math.sin(Math.PI * fraction) *
+        (1 + skew * (2 * fraction - 1)) *
+        (1 + WAVER.levelDepth * Math.cos(waverAngle * fraction)),
       harmonicRatio: HARMONIC_RATIO,
       stereoPhaseRadians: Math.PI / 2,
     });

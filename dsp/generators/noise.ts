@@ -48,9 +48,9 @@ export const createWhiteNoise = defineNoise({
 
 /** −3 dB per octave: poles and zeros alternate at equal ratios. */
 export const createPinkNoise = defineNoise({
-  dark: { polesHz: [35, 330, 1500], zerosHz: [120, 1300, 16_000], levelDb: -21.5 },
-  neutral: { polesHz: [35, 330, 2700], zerosHz: [115, 950, 7600], levelDb: -22.8 },
-  bright: { polesHz: [35, 330, 2700], zerosHz: [85, 600, 4400], levelDb: -24.8 },
+  dark: { polesHz: [35, 350, 1500], zerosHz: [120, 1300, 16_000], levelDb: -21.5 },
+  neutral: { polesHz: [35, 350, 2700], zerosHz: [113, 980, 8100], levelDb: -22.8 },
+  bright: { polesHz: [35, 350, 2700], zerosHz: [85, 600, 4400], levelDb: -24.8 },
 });
 
 /** −6 dB per octave above 35 Hz. The top pole offsets the digital filter's rise near Nyquist. */
@@ -66,9 +66,9 @@ export const createBrownNoise = defineNoise({
 
 /** The inverse of A-weighting (the 40-phon equal-loudness contour), levelled off below 50 Hz. */
 export const createGrayNoise = defineNoise({
-  dark: { polesHz: [35, 45, 3500], zerosHz: [135, 720, 9000], levelDb: -17.5 },
-  neutral: { polesHz: [35, 45, 30_000], zerosHz: [135, 720, 8500], levelDb: -19.8 },
-  bright: { polesHz: [35, 45, 30_000], zerosHz: [100, 450, 6000], levelDb: -24 },
+  dark: { polesHz: [35, 45, 3500], zerosHz: [130, 765, 9000], levelDb: -17.5 },
+  neutral: { polesHz: [35, 45, 30_000], zerosHz: [130, 765, 6600], levelDb: -20.6 },
+  bright: { polesHz: [35, 45, 30_000], zerosHz: [100, 450, 5000], levelDb: -24.4 },
 });
 
 /** A band-pass centred on the geometric mean of the lower poles: 500 Hz when neutral. */

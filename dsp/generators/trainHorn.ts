@@ -1,7 +1,7 @@
 import { createHarmonicTone } from '@/dsp/primitives/harmonicTone';
 import type { ModelContext } from '@/dsp/soundModel';
 
-export interface TrainHorn {
+interface TrainHorn {
   /** Starts one blast, unless one is sounding. */
   startBlast(): void;
   render(): void;

@@ -16,7 +16,7 @@ export interface BiquadDesign {
 }
 
 /** A second-order filter for one channel. It keeps its state from block to block. */
-export interface Biquad {
+interface Biquad {
   setCoefficients(coefficients: BiquadCoefficients): void;
   /** Filters `samples` in place. */
   processBlock(samples: Float32Array): void;

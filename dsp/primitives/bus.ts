@@ -22,7 +22,7 @@ export interface Grain {
   pan: number;
 }
 
-export interface GrainPlacement {
+interface GrainPlacement {
   startIndex: number;
   endIndex: number;
   /** Added to an index for the right channel: the interaural time difference, in frames. */

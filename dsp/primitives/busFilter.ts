@@ -1,7 +1,7 @@
 import { type BiquadDesign, createBiquad, designBiquad } from './biquad';
 import type { Bus } from './bus';
 
-export interface BusFilter {
+interface BusFilter {
   /** Filters everything that has been added to the current quantum of the bus. */
   render(design: BiquadDesign): void;
 }

@@ -1,4 +1,5 @@
 import { SAMPLE_RATE } from '@/dsp/format';
+import { renderBus } from '@/dsp/testing/renderBus';
 import {
   convertGainToDecibels,
   measureCentroidHz,
@@ -8,7 +9,6 @@ import {
   sliceSeconds,
 } from '@/dsp/testing/signalAnalysis';
 
-import { advanceBus, createBus } from './bus';
 import { addChirp } from './chirp';
 import { createHarmonicTone } from './harmonicTone';
 import { createNoiseBand } from './noiseBand';
@@ -17,21 +17,6 @@ import { addResonance } from './resonance';
 import { createReverb } from './reverb';
 
 const CENTRED_GRAIN = { delaySeconds: 0, amplitude: 1, pan: 0 };
-
-/** `setUp` receives the bus, and may return a function to call for each quantum. */
-function renderBus(durationSeconds, setUp) {
-  const bus = createBus(SAMPLE_RATE);
-  const renderQuantum = setUp(bus);
-  const left = new Float32Array(durationSeconds * SAMPLE_RATE);
-  const right = left.slice();
-  for (let index = 0; index < left.length; index += bus.frameCount) {
-    renderQuantum?.();
-    left.set(bus.left.subarray(0, bus.frameCount), index);
-    right.set(bus.right.subarray(0, bus.frameCount), index);
-    advanceBus(bus);
-  }
-  return { left, right };
-}
 
 describe('a noise band', () => {
   const renderBand = (parameters) =>

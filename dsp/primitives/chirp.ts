@@ -1,6 +1,6 @@
 import { type Bus, type Grain, placeGrain } from './bus';
 
-export interface Chirp extends Grain {
+interface Chirp extends Grain {
   durationSeconds: number;
   /** The pitch contour. `fraction` runs from 0 to 1 over the chirp. */
   getFrequencyHz(fraction: number): number;

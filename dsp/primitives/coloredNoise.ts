@@ -14,7 +14,7 @@ export interface NoiseSpectrum {
   levelDb: number;
 }
 
-export interface ColoredNoise {
+interface ColoredNoise {
   setSpectrum(spectrum: NoiseSpectrum): void;
   /** Overwrites the current quantum of the bus. */
   render(): void;

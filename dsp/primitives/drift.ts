@@ -1,6 +1,6 @@
 import type { Random } from './random';
 
-export interface Drift {
+interface Drift {
   /** Moves on by one quantum, and returns a value from −1 to 1. */
   advance(): number;
 }

@@ -5,7 +5,7 @@ import type { Random } from './random';
 import { addResonance } from './resonance';
 
 /** Sources of one kind, spread evenly over the ground around the listener. */
-export interface Population {
+interface Population {
   ratePerSecond: number;
   /** Amplitude of the nearest source. */
   amplitude: number;
@@ -15,7 +15,7 @@ export interface Population {
   highHz: number;
 }
 
-export interface BurstPopulation extends Population {
+interface BurstPopulation extends Population {
   q: number;
   /** Bounds of the decay's time constant. */
   shortestSeconds: number;
@@ -23,15 +23,15 @@ export interface BurstPopulation extends Population {
 }
 
 /** Adds one grain with random properties. `brightness` scales its frequency. */
-export type GrainSource = (delaySeconds: number, brightness: number, gain: number) => void;
+type GrainSource = (delaySeconds: number, brightness: number, gain: number) => void;
 
-export interface GrainField {
+interface GrainField {
   /** Adds one quantum of grains. `density` scales their rate. */
   render(density: number, brightness: number, gain?: number): void;
 }
 
 const MAXIMUM_PAN = 0.95;
-const MAXIMUM_BUBBLE_PITCH_RISE = 0.3;
+const MAXIMUM_BUBBLE_PITCH_RISE = 0.4;
 /** An impact is a pressure pulse that decays within this many cycles. */
 const IMPACT_CYCLE_COUNT = 0.7;
 

@@ -1,13 +1,13 @@
 import type { Bus } from './bus';
 
-export interface HarmonicToneParameters {
+interface HarmonicToneParameters {
   frequencyHz: number;
   level: number;
   /** Relative amplitudes of harmonics 1 to 6. Change them slowly: they do not ramp. */
   harmonics: number[];
 }
 
-export interface HarmonicTone {
+interface HarmonicTone {
   /** Adds one quantum to the bus. The level ramps from that of the previous quantum. */
   render(parameters: HarmonicToneParameters): void;
 }

@@ -3,14 +3,14 @@ import { type Bus, getPanGain } from './bus';
 import type { Random } from './random';
 import { drawNoiseRun, NOISE_MULTIPLIER, NOISE_RMS } from './whiteNoise';
 
-export interface NoiseBandParameters extends BiquadDesign {
+interface NoiseBandParameters extends BiquadDesign {
   /** RMS of each channel at the centre position, whatever the filter's bandwidth. */
   level: number;
   /** −1 is left and 1 is right. Defaults to the centre. */
   pan?: number;
 }
 
-export interface NoiseBand {
+interface NoiseBand {
   /** Adds one quantum to the bus. The level ramps from that of the previous quantum. */
   render(parameters: NoiseBandParameters): void;
 }

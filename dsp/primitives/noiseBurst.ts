@@ -3,7 +3,8 @@ import { type Bus, type Grain, placeGrain } from './bus';
 import type { Random } from './random';
 import { drawNoiseRun, NOISE_MULTIPLIER, NOISE_RMS } from './whiteNoise';
 
-export interface NoiseBurst extends Grain {
+/** `amplitude` is the RMS at the onset. */
+interface NoiseBurst extends Grain {
   frequencyHz: number;
   q: number;
   /** Time constant of the exponential decay. */
@@ -13,7 +14,7 @@ export interface NoiseBurst extends Grain {
 /** A burst ends at −35 dB. */
 const TIME_CONSTANT_COUNT = 4;
 
-/** Adds decaying band-passed noise: a splash, a crackle or a clack. `amplitude` is its first RMS. */
+/** Adds decaying band-passed noise: a splash, a crackle or a clack. */
 export function addNoiseBurst(bus: Bus, random: Random, burst: NoiseBurst): void {
   const { left, right, sampleRate } = bus;
   const { frequencyHz, q, decaySeconds } = burst;

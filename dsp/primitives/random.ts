@@ -14,7 +14,7 @@ export interface Random {
   drawSeed(): number;
 }
 
-const WORD_RANGE = 2 ** 32;
+export const WORD_RANGE = 2 ** 32;
 const GOLDEN_RATIO_WORD = 0x9e3779b9;
 
 /** The MurmurHash3 finaliser: a bijection on 32 bits in which each input bit affects every other. */

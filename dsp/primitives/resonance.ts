@@ -1,6 +1,6 @@
 import { type Bus, type Grain, placeGrain } from './bus';
 
-export interface Resonance extends Grain {
+interface Resonance extends Grain {
   frequencyHz: number;
   /** Time constant of the exponential decay. */
   decaySeconds: number;

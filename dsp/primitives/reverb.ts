@@ -2,7 +2,7 @@ import { convertDecibelsToGain } from '@/domain/math';
 
 import { type Bus, shiftSamples } from './bus';
 
-export interface ReverbOptions {
+interface ReverbOptions {
   /** The longest round trip: tens of milliseconds for a landscape, a few for a resonant body. */
   sizeSeconds: number;
   /** Time to decay by 60 dB. */
@@ -11,7 +11,7 @@ export interface ReverbOptions {
   wetGain: number;
 }
 
-export interface Reverb {
+interface Reverb {
   /** Adds reverberation to the current quantum of the bus. */
   render(): void;
 }

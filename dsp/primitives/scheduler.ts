@@ -1,7 +1,7 @@
 /** Receives its offset within the quantum in which it falls due. */
 type Task = (delaySeconds: number) => void;
 
-export interface Scheduler {
+interface Scheduler {
   /** `delaySeconds` counts from the start of the current quantum. A task may schedule others. */
   schedule(delaySeconds: number, task: Task): void;
   /** Runs the tasks that fall within the current quantum, and moves on to the next. */

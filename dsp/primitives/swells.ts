@@ -5,21 +5,18 @@ import type { ModelContext } from '@/dsp/soundModel';
 import { createPoissonProcess } from './poissonProcess';
 
 /** The shape of a large event: a wave, a gust, a roll of thunder or a train's pass. */
-export interface SwellShape extends Pick<
-  SoundEvent,
-  'attackSeconds' | 'durationSeconds' | 'strength'
-> {
+interface SwellShape extends Pick<SoundEvent, 'attackSeconds' | 'durationSeconds' | 'strength'> {
   /** The stereo position at the onset and at the end. */
   startPan: number;
   endPan: number;
 }
 
-export interface Swell extends SwellShape {
+interface Swell extends SwellShape {
   /** Time since the onset. It is negative from the announcement until the onset. */
   ageSeconds: number;
 }
 
-export interface SwellOptions {
+interface SwellOptions {
   kind: SoundEventKind;
   /** Time from the announcement of a swell to its onset. */
   leadSeconds: number;
@@ -31,7 +28,7 @@ export interface SwellOptions {
   getMeanWaitSeconds(intensity: number): number;
 }
 
-export interface SwellSequence {
+interface SwellSequence {
   /** Moves on by one quantum, announces any new swell, and returns those that have not ended. */
   advance(intensity: number): Swell[];
 }
@@ -74,7 +71,7 @@ export function createSwellSequence(context: ModelContext, options: SwellOptions
   };
 }
 
-export interface EnvelopeShape {
+interface EnvelopeShape {
   /** Moves the peak after the swell's loudest point. The onset and the end stay. */
   peakDelaySeconds: number;
   /** Larger exponents keep the envelope low for longer, and drop it sooner. */

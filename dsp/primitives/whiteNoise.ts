@@ -1,4 +1,4 @@
-import type { Random } from './random';
+import { type Random, WORD_RANGE } from './random';
 
 /**
  * Audio-rate noise. On Hermes a function call for each sample costs more than a filter, so each
@@ -10,7 +10,7 @@ import type { Random } from './random';
  * A run lasts one quantum or one grain. Its word and its increment are both drawn afresh from the
  * 64-bit source, so that the 32-bit period is never approached and no run repeats another.
  */
-export interface NoiseRun {
+interface NoiseRun {
   word: number;
   increment: number;
 }
@@ -18,7 +18,6 @@ export interface NoiseRun {
 /** Small enough that its product with a word is exact in double precision. */
 export const NOISE_MULTIPLIER = 1_664_525;
 
-const WORD_RANGE = 2 ** 32;
 /** RMS of a uniformly distributed signed 32-bit word. */
 export const NOISE_RMS = WORD_RANGE / Math.sqrt(12);
 

@@ -5,7 +5,7 @@ import { z } from 'zod';
 import { findScene, SCENES } from '@/data/catalog';
 import { type Layer, SOUND_IDS } from '@/domain/sound';
 
-export interface RenderRequest {
+interface RenderRequest {
   layers: Layer[];
   durationSeconds: number;
   seed: number;

@@ -10,12 +10,12 @@ export interface Pcm {
   sampleRate: number;
 }
 
-export interface Rendering extends Pcm {
+interface Rendering extends Pcm {
   /** Each event's `delaySeconds` counts from the first sample. */
   events: SoundEvent[];
 }
 
-export interface RenderOptions {
+interface RenderOptions {
   durationSeconds: number;
   seed: number;
   sampleRate?: number;

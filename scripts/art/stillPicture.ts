@@ -31,7 +31,7 @@ const PORTRAIT_CLOCK: SkyClock = {
   ],
 };
 
-export interface RenderOptions {
+interface RenderOptions {
   crop: Box;
   widthPixels: number;
   /** The default is every sprite except the scrims. */

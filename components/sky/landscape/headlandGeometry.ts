@@ -36,7 +36,13 @@ const CLIFF_EDGE: Point[] = [
   [38, CLIFF_BASE_Y],
 ];
 
-const BUTTRESS_OFFSETS = [-36, -60, -88, -118];
+/** The top of each buttress, with x as an offset from `cliffX`. */
+const BUTTRESS_TOPS: Point[] = [
+  [-30, 438],
+  [-52, 398],
+  [-84, 452],
+  [-112, 408],
+];
 
 /** Offset from `cliffX`, y and height. */
 const LONE_CONIFERS = [
@@ -102,6 +108,7 @@ interface CliffPaths {
   edgeFaces: string;
   buttressFaces: string;
   crevices: string;
+  ledgeTrees: string;
   woodedSlopes: string[];
 }
 
@@ -125,9 +132,7 @@ export function traceCliff(random: Random, stage: Stage): CliffPaths {
   ]);
   const getTopY = (x: number): number =>
     CLIFF_TOP_Y + getRise(x - cliffX) + 1.5 * getRelief(x - cliffX);
-  const buttresses = BUTTRESS_OFFSETS.map((offset) =>
-    createButtressEdge(random, [cliffX + offset, CLIFF_TOP_Y + random.drawUniform(1, 14)]),
-  );
+  const buttresses = BUTTRESS_TOPS.map(([x, y]) => createButtressEdge(random, [cliffX + x, y]));
   return {
     silhouette: [
       traceSilhouette([...sampleProfile(left, cliffX - 16, 5, getTopY), ...edge], CLIFF_BASE_Y),
@@ -135,7 +140,7 @@ export function traceCliff(random: Random, stage: Stage): CliffPaths {
       ...LONE_CONIFERS.map(([x, y, height]) => traceConifer(random, [cliffX + x, y], height)),
     ].join(''),
     edgeFaces: traceRockFaces(random, corners, 10),
-    buttressFaces: buttresses.map((buttress) => traceRockFaces(random, buttress, 11)).join(''),
+    buttressFaces: buttresses.map((buttress) => traceRockFaces(random, buttress, 15)).join(''),
     crevices: buttresses
       .map((buttress) =>
         traceRibbon(
@@ -143,6 +148,9 @@ export function traceCliff(random: Random, stage: Stage): CliffPaths {
           6,
         ),
       )
+      .join(''),
+    ledgeTrees: BUTTRESS_TOPS.filter(([, y]) => y > 420)
+      .map(([x, y]) => traceTreeLine(random, [cliffX + x - 22, cliffX + x - 2], () => y, 17))
       .join(''),
     woodedSlopes: generateItems(2, (_, index) => traceWoodedSlope(random, stage, index)),
   };

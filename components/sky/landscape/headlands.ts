@@ -45,8 +45,9 @@ function drawCliff({ stage, palette, isSea }: Environment): Shape[] {
   return [
     ...(isSea ? [] : reflectShapes([reflection], CLIFF_BASE_Y - 0.3)),
     { path: cliff.silhouette, paint: createLandPaint(palette, 0.66) },
-    { path: cliff.crevices, paint: NIGHT_BLACK, opacity: 0.3 },
-    { path: cliff.buttressFaces, paint: litPaint, opacity: 0.17 },
+    { path: cliff.crevices, paint: NIGHT_BLACK, opacity: 0.2 },
+    { path: cliff.buttressFaces, paint: litPaint, opacity: 0.14 },
+    { path: cliff.ledgeTrees, paint: getTerrainColor(palette, 0.78) },
     { path: cliff.edgeFaces, paint: litPaint, opacity: 0.4 },
     ...cliff.woodedSlopes.map((path, index) => ({
       path,

@@ -15,7 +15,7 @@ import { createBand, HORIZON_Y, scaleCount, type Stage } from '@/components/sky/
 import { getTerrainGeometry } from './terrainCache';
 import { getLitColor, getTerrainColor } from './terrainColors';
 
-export const LAKE_BOTTOM_Y = 576;
+const LAKE_BOTTOM_Y = 576;
 
 function getRipples(stage: Stage, key: string, box: Box, referenceCount: number): string {
   return getTerrainGeometry(stage, key, (random) =>

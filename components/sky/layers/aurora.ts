@@ -87,7 +87,10 @@ function createCurtain(
     ...common,
     name: `curtain${index}`,
     resolution: RESOLUTION.blurred * 1.3,
-    motions: [createSway(14 + index * 4, { x: 12, scaleY: 0.1 }), createShimmer(19, 0.78)],
+    motions: [
+      createSway(14 + index * 4, { x: 20, y: 5, scaleY: 0.16, rotationDegrees: 1.2 }),
+      createShimmer(19, 0.78),
+    ],
     draw: (random) => [
       ...generateItems(7, (fraction) => {
         const [x, y] = samplePolyline(hem, 0.15 + 0.7 * fraction);
@@ -111,9 +114,9 @@ function createCurtain(
     ...common,
     name: `rays${index}-${rayIndex}`,
     resolution: RESOLUTION.soft,
-    motions: [createSway(11 + rayIndex * 5, { x: 11, scaleY: 0.09 }), createShimmer(7, 0.2)],
+    motions: [createSway(11 + rayIndex * 5, { x: 20, scaleY: 0.14 }), createShimmer(6, 0.1)],
     draw: (random) =>
-      drawRays(random, hem, height * 1.05, rayCount * 0.45, 4.5 * rayGain, 0.2 * opacity),
+      drawRays(random, hem, height * 1.05, rayCount * 0.45, 4.5 * rayGain, 0.27 * opacity),
   }));
   return [body, ...rays];
 }

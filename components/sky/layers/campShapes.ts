@@ -79,7 +79,8 @@ function drawStone(random: Random, [x, y]: Point, radius: number): Shape {
 /** The logs, coals and ring of stones in front of the flames. */
 export function drawHearth(random: Random): Shape[] {
   return [
-    drawGlow([0, -1], [30, 9], FIRE_ORANGE, 1),
+    drawGlow([0, 0], [36, 11], FIRE_ORANGE, 1),
+    drawGlow([0, -1], [20, 6], FIRE_YELLOW, 1),
     ...drawLog([-25, 0], [-6, -8], 4.6),
     ...drawLog([26, 0], [3, -10], 4.6),
     ...drawLog([-15, 4], [5, -4], 4.4),

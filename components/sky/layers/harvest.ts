@@ -17,7 +17,7 @@ const HAZE_AMBER = '#f59a45';
 /** Brown noise: warm haze and stratus around the harvest moon. Intensity thickens the haze. */
 export function createHarvestLayer({ stage, palette, intensity }: LayerContext): SpriteSet {
   const [x, y] = createMoon('brown', stage).center;
-  const density = interpolate(0.3, 1, intensity);
+  const density = interpolate(0.05, 1.3, intensity);
   const shade = mixColors(palette.lowerSky, palette.horizon, 0.3);
   const lit = mixColors(palette.horizon, HAZE_AMBER, 0.5);
   const haze = createGlowSprite(
@@ -29,9 +29,12 @@ export function createHarvestLayer({ stage, palette, intensity }: LayerContext):
     0.6 * density,
   );
   return {
-    essentials: [haze, createStratus('nearStratus', [x + 52, y + 14], [120, 17], shade, 1)],
+    essentials: [
+      haze,
+      createStratus('nearStratus', [x + 52, y + 14], [120, 9 + 11 * density], shade, 1),
+    ],
     details: splitIntoGroups([
-      createStratus('farStratus', [x - 78, y - 24], [115, 13], shade, 0.9),
+      createStratus('farStratus', [x - 78, y - 24], [115, 7 + 8 * density], shade, 0.9),
       createFogBank(
         'valleyHaze',
         'valley',

@@ -56,7 +56,7 @@ export function createHeartbeatLayer({ stage, moon, intensity }: LayerContext): 
     ...common,
     name: `pulse${index}`,
     motions: [createBeatRing({ index, count: PULSE_COUNT }, radius / reach)],
-    draw: () => [drawRing(center, reach, light, 0.22)],
+    draw: () => [drawRing(center, reach, light, 0.26)],
   }));
   const ripples = generateItems(2, (_, index): Sprite => ({
     name: `ripple${index}`,

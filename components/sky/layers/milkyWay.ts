@@ -1,16 +1,18 @@
 import { createFadeStops, createLinearGradient, drawGlow } from '@/components/sky/geometry/paint';
 import { joinPaths, traceLens, traceLevelLens } from '@/components/sky/geometry/path';
-import { drawPointInBox } from '@/components/sky/geometry/sampling';
+import { drawBellValue, drawPointInBox, generateItems } from '@/components/sky/geometry/sampling';
 import {
   createBox,
   createCenteredBox,
   getBoxCenter,
   type Point,
 } from '@/components/sky/geometry/shape';
+import { drawSparkle, drawStars } from '@/components/sky/geometry/stars';
 import { createEmission, createShimmer, createSway } from '@/components/sky/motion/ambientMotions';
 import type { LayerContext } from '@/components/sky/picture/blend';
 import { RESOLUTION, type Sprite, type SpriteSet } from '@/components/sky/picture/sprite';
-import { createSkyBand, type Stage } from '@/components/sky/picture/stage';
+import { createBand, createSkyBand, type Stage } from '@/components/sky/picture/stage';
+import type { Random } from '@/dsp/primitives/random';
 
 import {
   BAND_BOTTOM_Y,
@@ -19,6 +21,7 @@ import {
   drawGalaxy,
   drawGalaxyStars,
   STAR_WHITE,
+  type Band,
 } from './milkyWayShapes';
 import { createBrightStar, getSkyPoint, splitIntoGroups, type SkyPosition } from './sharedSprites';
 
@@ -41,7 +44,7 @@ function createMeteor(stage: Stage): Sprite {
     motions: [
       createEmission({
         lifetimeSeconds: 1.8,
-        gapSeconds: 36,
+        gapSeconds: 26,
         phase: 0.5,
         travel: [130, 65],
         scatter: [stage.width * 0.22, 30],
@@ -55,6 +58,25 @@ function createMeteor(stage: Stage): Sprite {
         paint: createLinearGradient(tail, head, createFadeStops(STAR_WHITE, [0, 0.35, 1])),
       },
       drawGlow(head, 6, STAR_WHITE, 0.6),
+    ],
+  };
+}
+
+function createTwinklingCluster(stage: Stage, band: Band, index: number): Sprite {
+  const drawPosition = (random: Random): Point =>
+    band.getPoint(random.drawUniform(0.1, 0.8), 90 * drawBellValue(random));
+  return {
+    name: `cluster${index}`,
+    slot: 'highAtmosphere',
+    order: 0.5,
+    box: createBand(stage, stage.skyTop - 40, BAND_BOTTOM_Y),
+    resolution: RESOLUTION.fine,
+    motions: [createShimmer(4 + index * 1.7, 0.05), createSway(110, { x: 6 })],
+    draw: (random) => [
+      ...drawStars(60, STAR_WHITE, () => drawPosition(random), 1.5),
+      ...generateItems(4, () =>
+        drawSparkle(drawPosition(random), random.drawUniform(4, 7), STAR_WHITE),
+      ).flat(),
     ],
   };
 }
@@ -107,7 +129,9 @@ export function createMilkyWayLayer(context: LayerContext): SpriteSet {
         resolution: RESOLUTION.sharp,
         draw: (random) => drawGalaxyStars(random, band, box, context),
       },
+      createTwinklingCluster(stage, band, 0),
       createMeteor(stage),
+      createTwinklingCluster(stage, band, 1),
       ...BRIGHT_STARS.map((position, index) =>
         createBrightStar(
           `star${index}`,

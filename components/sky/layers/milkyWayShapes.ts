@@ -21,7 +21,7 @@ const BAND_HALF_WIDTH = 78;
 export const BAND_BOTTOM_Y = 385;
 
 /** The galactic plane. `along` is 0 at the horizon and 1 at the top; `across` is in world units. */
-interface Band {
+export interface Band {
   getPoint: (along: number, across: number) => Point;
   angleDegrees: number;
 }

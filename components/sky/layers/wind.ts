@@ -66,11 +66,11 @@ function drawWisp(random: Random, box: Box, color: string): Shape[] {
         getPoint(0.22 + 0.56 * fraction, 0),
         [box.width * 0.22, box.height * 0.22],
         color,
-        0.13,
+        0.16,
         -6,
       ),
     ),
-    ...generateItems(4, () => ({ path: traceStrands(3, 7), paint: color, opacity: 0.05 })),
+    ...generateItems(4, () => ({ path: traceStrands(3, 7), paint: color, opacity: 0.065 })),
     ...generateItems(3, () => ({ path: traceStrands(4, 1.5), paint: color, opacity: 0.12 })),
     { path: traceStrands(2, 1), paint: color, opacity: 0.42 },
   ];
@@ -102,7 +102,7 @@ function createWisp(
         timeBase: 'windSeconds',
       }),
     ],
-    draw: (random) => drawWisp(random, box, getLitColor(palette, 0.7)),
+    draw: (random) => drawWisp(random, box, getLitColor(palette, 0.9)),
   };
 }
 

@@ -21,7 +21,7 @@ export interface SkyClock {
   trainSpeed: number;
 }
 
-export interface ClockInput {
+interface ClockInput {
   nowSeconds: number;
   frameSeconds: number;
   isPlaying: boolean;

@@ -5,7 +5,7 @@ import { getLayoutSize, type Sprite } from './sprite';
 import type { Size, Stage } from './stage';
 
 /** Places a sprite's view, which may be smaller than the sprite, on the stage. In points. */
-export interface SpriteLayout {
+interface SpriteLayout {
   /** The view's frame, centred on the sprite. */
   frame: Size & { left: number; top: number };
   /** The pivot relative to the centre of the frame. */

@@ -50,6 +50,7 @@ interface Framing {
   headerHeight: number;
 }
 
+const MIN_PORTRAIT_ASPECT_RATIO = 1.25;
 const MAX_BANNER_WIDTH = 564;
 const MIN_TABLET_HEIGHT = 600;
 /** World height from the highest features of a low sky down to GROUND_Y. */
@@ -85,7 +86,8 @@ function frameBanner({ width, height }: Size): Framing {
 }
 
 function chooseFraming(size: Size): Framing {
-  if (size.height > size.width || size.height >= MIN_TABLET_HEIGHT) return frameStacked(size);
+  const isPortrait = size.height > size.width * MIN_PORTRAIT_ASPECT_RATIO;
+  if (isPortrait || size.height >= MIN_TABLET_HEIGHT) return frameStacked(size);
   return size.width <= MAX_BANNER_WIDTH ? frameBanner(size) : frameLandscape(size);
 }
 

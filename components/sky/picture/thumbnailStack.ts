@@ -9,7 +9,7 @@ const MAX_FEATURE_COUNT = 4;
 const FEATURE_GAIN = 1.5;
 
 /** One pre-rendered image of a mix's thumbnail. */
-export interface ThumbnailImage {
+interface ThumbnailImage {
   /** The opaque landscape in the sound's palette, its moon, or its other features. */
   kind: 'backdrop' | 'moon' | 'features';
   soundId: SoundId;

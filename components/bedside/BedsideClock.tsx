@@ -19,6 +19,8 @@ import { spacing } from '@/theme';
 import { getBurnInOffset, MAX_OFFSET } from './burnInOffset';
 
 const SCHEDULE_ICON_RATIO = 0.26;
+/** A clock this large is on a tablet, which is read from across the room. */
+const TABLET_MIN_FONT_SIZE = 190;
 
 interface BedsideClockProps {
   fontSize: number;
@@ -35,6 +37,7 @@ export function BedsideClock({ fontSize, color, scheduleColour }: BedsideClockPr
   const nowMs = useNowMs(showSeconds ? SECOND_MS : MINUTE_MS);
   const wakeMs = useNextWakeMs();
   const cryStatus = useCryStatus();
+  const isTablet = fontSize >= TABLET_MIN_FONT_SIZE;
   const { x, y } = getBurnInOffset(nowMs);
 
   function getDawnText(ringMs: number): string {
@@ -62,16 +65,22 @@ export function BedsideClock({ fontSize, color, scheduleColour }: BedsideClockPr
             size={Math.round(fontSize * SCHEDULE_ICON_RATIO)}
             color={color}
           />
-          <Text preset="heading" color={color} style={styles.text}>
+          <Text preset={isTablet ? 'display' : 'heading'} color={color} style={styles.text}>
             {t(`nursery.colours.${scheduleColour}`)}
           </Text>
         </View>
       )}
       {wakeMs !== null && (
-        <StatusLine icon="alarm-outline" color={color} text={getDawnText(wakeMs)} />
+        <StatusLine
+          isLarge={isTablet}
+          icon="alarm-outline"
+          color={color}
+          text={getDawnText(wakeMs)}
+        />
       )}
       {cryStatus !== null && (
         <StatusLine
+          isLarge={isTablet}
           icon={CRY_STATUS_ICONS[cryStatus]}
           color={color}
           text={t(`nursery.cryStatus.${cryStatus}`)}
@@ -81,19 +90,18 @@ export function BedsideClock({ fontSize, color, scheduleColour }: BedsideClockPr
   );
 }
 
-function StatusLine({
-  icon,
-  text,
-  color,
-}: {
+interface StatusLineProps {
   icon: IconName;
   text: string;
   color: string;
-}): ReactElement {
+  isLarge: boolean;
+}
+
+function StatusLine({ icon, text, color, isLarge }: StatusLineProps): ReactElement {
   return (
     <View style={styles.line}>
-      <Icon name={icon} size={16} color={color} />
-      <Text preset="overline" color={color} style={styles.text}>
+      <Icon name={icon} size={isLarge ? 24 : 16} color={color} />
+      <Text preset={isLarge ? 'heading' : 'overline'} color={color} style={styles.text}>
         {text}
       </Text>
     </View>

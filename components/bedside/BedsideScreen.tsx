@@ -26,7 +26,7 @@ const MIN_CONTENT_OPACITY = 0.45;
 const STRIP_WIDTH = { landscape: 340, portrait: 460 };
 /** The width of the widest time, with its period, in font sizes. */
 const CLOCK_WIDTH_EM = { withSeconds: 3.5, withoutSeconds: 3.15 };
-const MAX_CLOCK_HEIGHT_FRACTION = 0.42;
+const MAX_CLOCK_HEIGHT_FRACTIONS = { besideStrip: 0.42, aboveStrip: 0.3 };
 /** In landscape, the clock leaves this share of the width to the sky's landmarks. */
 const LANDSCAPE_SKY_FRACTION = 0.28;
 const PORTRAIT_TOP_FRACTION = 0.04;
@@ -54,7 +54,9 @@ export function BedsideScreen(): ReactElement {
   const asideWidth = strip.isVisible ? stripWidth : width * LANDSCAPE_SKY_FRACTION;
   const clockWidth = width - 2 * sidePadding - (isPhoneLandscape ? asideWidth : 0);
   const clockWidthEm = CLOCK_WIDTH_EM[showSeconds ? 'withSeconds' : 'withoutSeconds'];
-  const fontSize = Math.min(clockWidth / clockWidthEm, height * MAX_CLOCK_HEIGHT_FRACTION);
+  const maxHeightFraction =
+    MAX_CLOCK_HEIGHT_FRACTIONS[isPhoneLandscape ? 'besideStrip' : 'aboveStrip'];
+  const fontSize = Math.min(clockWidth / clockWidthEm, height * maxHeightFraction);
 
   return (
     <View

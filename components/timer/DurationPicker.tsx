@@ -62,5 +62,5 @@ const styles = StyleSheet.create({
   section: { gap: spacing.sm },
   chips: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm - spacing.xxs },
   numberChip: { flexGrow: 1, paddingHorizontal: spacing.sm },
-  customChip: { flexGrow: 6, paddingHorizontal: spacing.md },
+  customChip: { flexGrow: 3, paddingHorizontal: spacing.md },
 });

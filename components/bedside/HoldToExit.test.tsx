@@ -21,7 +21,7 @@ test.each([
     </RuntimeContext>,
   );
 
-  fireEvent(screen.getByRole('button', { name: 'Exit bedside mode' }), eventName);
+  fireEvent(await screen.findByRole('button', { name: 'Exit bedside mode' }), eventName);
 
   expect(phone.stores.device.getState().isBedsideActive).toBe(false);
 });

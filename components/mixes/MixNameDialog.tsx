@@ -4,8 +4,10 @@ import { useTranslation } from 'react-i18next';
 import { Button } from '@/components/ui/Button';
 import { ButtonRow } from '@/components/ui/ButtonRow';
 import { Dialog } from '@/components/ui/Dialog';
+import { Text } from '@/components/ui/Text';
 import { TextField } from '@/components/ui/TextField';
 import { getNameLength, MAXIMUM_NAME_LENGTH, validateName } from '@/domain/mix';
+import { colors } from '@/theme';
 
 export interface NameAction {
   label: string;
@@ -15,6 +17,7 @@ export interface NameAction {
 
 interface MixNameDialogProps {
   title: string;
+  /** Shown below the field, which must stay above the keyboard. */
   message?: string;
   initialName: string;
   /** The return key also runs this action. */
@@ -44,12 +47,7 @@ export function MixNameDialog({
   }
 
   return (
-    <Dialog
-      title={title}
-      message={message}
-      hasUnsavedInput={name !== initialName}
-      onClose={onClose}
-    >
+    <Dialog title={title} hasUnsavedInput={name !== initialName} onClose={onClose}>
       <TextField
         label={t('mixForm.name')}
         value={name}
@@ -69,6 +67,11 @@ export function MixNameDialog({
         onChangeText={setName}
         onSubmitEditing={() => submitName(primaryAction)}
       />
+      {message !== undefined && (
+        <Text preset="caption" color={colors.textSecondary}>
+          {message}
+        </Text>
+      )}
       <ButtonRow>
         <Button variant="secondary" label={t('common.cancel')} onPress={onClose} />
         {secondaryAction && (

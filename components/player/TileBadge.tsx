@@ -10,7 +10,7 @@ const BADGES = {
   playing: { icon: 'volume-medium', content: colors.onSelection, fill: colors.selection },
 } as const;
 
-export type TileBadgeKind = keyof typeof BADGES;
+type TileBadgeKind = keyof typeof BADGES;
 
 interface TileBadgeProps {
   kind: TileBadgeKind;

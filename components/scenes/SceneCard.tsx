@@ -16,6 +16,7 @@ import { listShortSoundNames } from './shortSoundNames';
 
 const HEIGHT_RATIO = 1.28;
 const MAX_PICTURE_HEIGHT = 300;
+const NARROW_CARD_WIDTH = 150;
 const SCRIM_COLOR = applyOpacity(colors.ground, 0.66);
 
 interface SceneCardProps {
@@ -57,7 +58,7 @@ export const SceneCard = memo(function SceneCard({
           colors={[applyOpacity(colors.ground, 0), SCRIM_COLOR]}
           style={styles.fade}
         />
-        <View style={styles.caption}>
+        <View style={[styles.caption, width < NARROW_CARD_WIDTH && styles.narrowCaption]}>
           <Text preset="label">{name}</Text>
           <Text preset="caption" color={colors.textOnSky}>
             {listShortSoundNames(t, scene.layers)}
@@ -74,6 +75,7 @@ export const SceneCard = memo(function SceneCard({
 const styles = StyleSheet.create({
   frame: { flexGrow: 1 },
   spacer: { flexGrow: 1, minHeight: spacing.xxxl },
+  narrowCaption: { paddingStart: spacing.md, paddingEnd: spacing.xs },
   fade: { height: 28 },
   caption: {
     paddingHorizontal: spacing.md + 2,

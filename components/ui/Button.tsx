@@ -8,6 +8,7 @@ import { IsInButtonRowContext } from './ButtonRow';
 import { Icon, type IconName } from './Icon';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
+import { useLayout } from './useLayout';
 
 const VARIANTS = {
   primary: { content: colors.onPrimary, fill: colors.primaryShade, border: colors.transparent },
@@ -42,6 +43,8 @@ export function Button({
 }: ButtonProps): ReactElement {
   const { content, fill, border } = VARIANTS[variant];
   const isInRow = use(IsInButtonRowContext);
+  // Two buttons fit across a narrow screen only without their icons.
+  const hasIconRoom = !useLayout().isNarrow || !isInRow;
   return (
     <Touchable
       aria-label={label}
@@ -66,7 +69,9 @@ export function Button({
         />
       )}
       {isBusy && <ActivityIndicator aria-label={label} color={content} />}
-      {!isBusy && icon && <Icon name={icon} size={isCompact ? 17 : 20} color={content} />}
+      {!isBusy && hasIconRoom && icon && (
+        <Icon name={icon} size={isCompact ? 17 : 20} color={content} />
+      )}
       <Text preset={isCompact ? 'label' : 'button'} color={content} isCentered style={styles.label}>
         {label}
       </Text>

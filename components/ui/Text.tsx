@@ -32,7 +32,7 @@ export function Text({
       {...textProps}
       style={[
         getTextStyle(preset, language ?? locale.language),
-        { color, writingDirection: locale.direction },
+        { color, minWidth: 0, writingDirection: locale.direction },
         isCentered && { textAlign: 'center' },
         isTabular && { fontVariant: ['tabular-nums'] },
         style,

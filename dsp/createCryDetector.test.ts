@@ -128,6 +128,14 @@ test('two bursts are enough at medium sensitivity and not at low', () => {
   expect(detectPattern({ burstCount: 2 }, 'low')).toBe(false);
 });
 
+test('high sensitivity tolerates more of another voice than medium', () => {
+  const voice = renderBursts(SAMPLE_RATE, { ...CRY_PATTERN, ...transposeCry(0.5), burstCount: 2 });
+  const cry = renderBursts(SAMPLE_RATE, { ...CRY_PATTERN, burstCount: 2 });
+  const samples = Float32Array.from([...voice, ...cry]);
+  expect(createDetector({ sensitivity: 'high' }).processSamples(samples)).toBe(true);
+  expect(createDetector({ sensitivity: 'medium' }).processSamples(samples)).toBe(false);
+});
+
 test('does not modify its input', () => {
   const samples = createSyntheticCry(16_000);
   createDetector({ sampleRate: 16_000 }).processSamples(samples);

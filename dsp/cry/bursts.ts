@@ -14,6 +14,8 @@ export interface Burst {
   pitchRangeCents: number;
   /** The median change of the pitch's slope from one frame to the next. It is large for noise. */
   pitchRoughnessCents: number;
+  /** The upper quartile of the same changes. It is large for a contour that keeps breaking. */
+  pitchInstabilityCents: number;
   peakBandExcessDb: number;
 }
 
@@ -44,6 +46,7 @@ function describeBurst(frames: VoicedFrame[]): Burst {
     medianPitchHz: getQuantile(pitchesHz, 0.5),
     pitchRangeCents: getIntervalCents(getQuantile(pitchesHz, 0.1), getQuantile(pitchesHz, 0.9)),
     pitchRoughnessCents: getQuantile(slopeChanges, 0.5),
+    pitchInstabilityCents: getQuantile(slopeChanges, 0.75),
     peakBandExcessDb: Math.max(...frames.map((frame) => frame.bandExcessDb)),
   };
 }

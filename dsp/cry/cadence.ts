@@ -15,26 +15,41 @@ const CADENCE_WINDOW_SECONDS = 8;
 interface Thresholds {
   /** A rougher contour is noise, and counts neither as a cry nor against one. */
   maximumRoughnessCents: number;
+  /** Laughter and creaks are less stable than a cry. */
+  maximumInstabilityCents: number;
   minimumCryBurstCount: number;
   /** How much other pitched sound one cry burst outweighs. Speech and music exceed it. */
   otherSecondsPerCryBurst: number;
 }
 
+const MEDIUM_THRESHOLDS: Thresholds = {
+  maximumRoughnessCents: 38,
+  maximumInstabilityCents: 70,
+  minimumCryBurstCount: 2,
+  otherSecondsPerCryBurst: 0.65,
+};
+
 const THRESHOLDS: Record<CrySensitivity, Thresholds> = {
-  low: { maximumRoughnessCents: 38, minimumCryBurstCount: 3, otherSecondsPerCryBurst: 0.65 },
-  medium: { maximumRoughnessCents: 38, minimumCryBurstCount: 2, otherSecondsPerCryBurst: 0.65 },
-  high: { maximumRoughnessCents: 50, minimumCryBurstCount: 2, otherSecondsPerCryBurst: 1.5 },
+  low: { ...MEDIUM_THRESHOLDS, minimumCryBurstCount: 3 },
+  medium: MEDIUM_THRESHOLDS,
+  high: {
+    ...MEDIUM_THRESHOLDS,
+    maximumRoughnessCents: 45,
+    maximumInstabilityCents: 100,
+    otherSecondsPerCryBurst: 1.5,
+  },
 };
 
 function isWithin(value: number, range: { minimum: number; maximum: number }): boolean {
   return value >= range.minimum && value <= range.maximum;
 }
 
-function isCryBurst(burst: Burst): boolean {
+function isCryBurst(burst: Burst, thresholds: Thresholds): boolean {
   return (
     isWithin(burst.medianPitchHz, CRY_BAND_HZ) &&
     isWithin(burst.voicedSeconds, CRY_BURST_SECONDS) &&
     burst.pitchRangeCents >= MINIMUM_PITCH_RANGE_CENTS &&
+    burst.pitchInstabilityCents <= thresholds.maximumInstabilityCents &&
     burst.peakBandExcessDb >= MINIMUM_BAND_EXCESS_DB
   );
 }
@@ -46,22 +61,22 @@ function isCryBurst(burst: Burst): boolean {
 export function createCadenceDetector(
   sensitivity: CrySensitivity,
 ): (burst: Burst, endSeconds: number) => boolean {
-  const { maximumRoughnessCents, minimumCryBurstCount, otherSecondsPerCryBurst } =
-    THRESHOLDS[sensitivity];
-  let history: { burst: Burst; endSeconds: number }[] = [];
+  const thresholds = THRESHOLDS[sensitivity];
+  let history: { endSeconds: number; voicedSeconds: number; isCry: boolean }[] = [];
 
   return (burst, endSeconds) => {
-    if (burst.pitchRoughnessCents > maximumRoughnessCents) return false;
+    if (burst.pitchRoughnessCents > thresholds.maximumRoughnessCents) return false;
+    const isCry = isCryBurst(burst, thresholds);
     history = history.filter((entry) => entry.endSeconds > endSeconds - CADENCE_WINDOW_SECONDS);
-    history.push({ burst, endSeconds });
-    if (!isCryBurst(burst)) return false;
+    history.push({ endSeconds, voicedSeconds: burst.voicedSeconds, isCry });
 
-    const otherBursts = history.map((entry) => entry.burst).filter((other) => !isCryBurst(other));
-    const otherSeconds = otherBursts.reduce((sum, other) => sum + other.voicedSeconds, 0);
+    const otherBursts = history.filter((entry) => !entry.isCry);
+    const otherSeconds = otherBursts.reduce((sum, entry) => sum + entry.voicedSeconds, 0);
     const cryBurstCount = history.length - otherBursts.length;
     return (
-      cryBurstCount >= minimumCryBurstCount &&
-      otherSeconds <= cryBurstCount * otherSecondsPerCryBurst
+      isCry &&
+      cryBurstCount >= thresholds.minimumCryBurstCount &&
+      otherSeconds <= cryBurstCount * thresholds.otherSecondsPerCryBurst
     );
   };
 }

@@ -41,7 +41,7 @@ const CURTAINS: Curtain[] = [
   },
   {
     start: [-0.08, 196],
-    end: [0.7, 166],
+    end: [0.8, 150],
     waveCount: 1.4,
     phase: 1,
     heightGain: 0.6,
@@ -98,7 +98,7 @@ function createCurtain(
           [x, y - height * 0.2],
           [length * 0.2, height * 0.2 + 32],
           AURORA_GREEN,
-          0.2 * opacity,
+          0.26 * opacity,
         );
       }),
       ...generateItems(24, (fraction) => {

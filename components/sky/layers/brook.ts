@@ -10,7 +10,7 @@ import { createBox, type Point } from '@/components/sky/geometry/shape';
 import { getLitColor } from '@/components/sky/landscape/terrainColors';
 import { createEmission } from '@/components/sky/motion/ambientMotions';
 import type { LayerContext } from '@/components/sky/picture/blend';
-import { RESOLUTION, type Sprite } from '@/components/sky/picture/sprite';
+import { LUMINOUS_GAIN, RESOLUTION, type Sprite } from '@/components/sky/picture/sprite';
 import type { Random } from '@/dsp/primitives/random';
 
 import { drawBoulder, FOAM_COLOR, type Cascade } from './waterfallShapes';
@@ -58,7 +58,7 @@ export function createBrookSprites(cascade: Cascade, { palette }: LayerContext):
     ...common,
     name: 'brook',
     resolution: RESOLUTION.sharp,
-    opacityGain: 2.5,
+    opacityGain: LUMINOUS_GAIN,
     draw: (random) => [
       ...generateItems(7, (fraction) =>
         drawGlow(

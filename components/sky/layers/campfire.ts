@@ -30,7 +30,7 @@ function createEmbers({ base, height, lean }: Fire, index: number): Sprite {
   const rise = 150 + height * 1.3 + index * 14;
   const drift = rise * (lean * 1.1 + 0.09 * ((index % 3) - 0.6));
   const center: Point = [base[0] + drift / 2, base[1] - 36 - rise / 2];
-  const box = createCenteredBox(center, 32, 52);
+  const box = createCenteredBox(center, 42, 56);
   return {
     name: `embers${index}`,
     slot: 'camp',
@@ -49,7 +49,7 @@ function createEmbers({ base, height, lean }: Fire, index: number): Sprite {
       createSway(3.4, { x: 7, rotationDegrees: 12 }),
     ],
     draw: (random) => {
-      const points = generateItems(3 + height / 9, () => drawPointInBox(random, box, 6));
+      const points = generateItems(3 + height / 6, () => drawPointInBox(random, box, 6));
       const sparks = points.map(([x, y]) =>
         traceLens(
           [x, y + 1.6],
@@ -58,7 +58,7 @@ function createEmbers({ base, height, lean }: Fire, index: number): Sprite {
         ),
       );
       return [
-        ...points.slice(0, 4).map((point) => drawGlow(point, 6, FIRE_ORANGE, 0.55)),
+        ...points.slice(0, 7).map((point) => drawGlow(point, 6, FIRE_ORANGE, 0.6)),
         { path: sparks.join(''), paint: index % 2 ? FIRE_YELLOW : '#ffa54e' },
       ];
     },
@@ -116,7 +116,7 @@ export function createCampfireLayer({ stage, palette, intensity, wind }: LayerCo
   const x = stage.campX;
   const fire: Fire = {
     base: [x, HEARTH_Y],
-    height: interpolate(24, 80, intensity),
+    height: interpolate(26, 88, intensity),
     lean: wind * 0.42,
   };
   const tongues = TONGUES.map((_, index) => createTongue(fire, index));

@@ -2,7 +2,7 @@ import { createColorStops, createShapeGradient } from '@/components/sky/geometry
 import { createBox, type Point } from '@/components/sky/geometry/shape';
 import { createEmission, createSway } from '@/components/sky/motion/ambientMotions';
 import { createGustBend } from '@/components/sky/motion/soundMotions';
-import { RESOLUTION, type Sprite } from '@/components/sky/picture/sprite';
+import { LUMINOUS_GAIN, RESOLUTION, type Sprite } from '@/components/sky/picture/sprite';
 
 import { FIRE_ORANGE, traceFlame } from './campShapes';
 
@@ -44,7 +44,7 @@ export function createTongue({ base, height, lean }: Fire, index: number): Sprit
       root[1] + 3,
     ),
     resolution: RESOLUTION.sharp,
-    opacityGain: 2.5,
+    opacityGain: LUMINOUS_GAIN,
     pivot: root,
     motions: [
       createSway(tongue.periodSeconds, { rotationDegrees: 6, scaleX: 0.1, scaleY: 0.2 }),

@@ -39,7 +39,7 @@ interface Nebula {
 }
 
 function createNebula({ stage, intensity }: LayerContext): Nebula {
-  const extent = interpolate(0.72, 1.12, intensity) * (stage.width / REFERENCE_WIDTH) ** 0.15;
+  const extent = interpolate(0.85, 1.35, intensity) * (stage.width / REFERENCE_WIDTH) ** 0.15;
   const [x, y] = [stage.valleyX - 24, getSkyY(stage, 228)];
   const radiusX = 175 * extent * (stage.width / REFERENCE_WIDTH) ** 0.2;
   const radiusY = 95 * extent * stage.skyScale;

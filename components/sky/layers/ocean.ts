@@ -33,7 +33,7 @@ function createSwellSprites(
   const nearness = (index + 1) / SWELL_COUNT;
   const baseY = interpolate(HORIZON_Y + 2, NEAREST_SWELL_Y, nearness ** 1.55);
   const amplitude =
-    interpolate(5, 19, intensity) * (0.08 + 0.92 * nearness ** 1.3) * (isSea ? 1 : 0.7);
+    interpolate(6, 23, intensity) * (0.08 + 0.92 * nearness ** 1.3) * (isSea ? 1 : 0.7);
   const box = createBand(stage, baseY - amplitude * 1.1 - 3, baseY + 9 + 27 * nearness, 18);
   const swell: Swell = { box, nearness, baseY, amplitude };
   const orbit = createOrbit(interpolate(11, 7, intensity), -index * 0.23, [
@@ -61,8 +61,8 @@ function createSwellSprites(
       ...common,
       name: `foam${index}`,
       order: order + 0.05,
-      box: { ...box, height: amplitude * 1.1 + 14 },
-      motions: [orbit, createLevelFade('waveLevel', interpolate(0.4, 0.62, intensity))],
+      box: { ...box, height: amplitude * 1.1 + 16 },
+      motions: [orbit, createLevelFade('waveLevel', interpolate(0.5, 0.78, intensity))],
       draw: (random) => drawWhitecaps(random, swell, mixColors(palette.light, WHITE, 0.3)),
     },
   };

@@ -65,8 +65,8 @@ function traceContours(
 export function drawSwell(random: Random, swell: Swell, palette: SkyPalette): Shape[] {
   const { box, nearness, baseY, amplitude } = swell;
   const crest = createCrest(random, swell);
-  const trough = mixColors(palette.lowerSky, getTerrainColor(palette, 0.6), 0.15 + 0.75 * nearness);
-  const top = mixColors(palette.horizon, palette.lowerSky, 0.1 + 0.3 * nearness);
+  const trough = mixColors(palette.lowerSky, getTerrainColor(palette, 0.7), 0.2 + 0.8 * nearness);
+  const top = mixColors(palette.horizon, palette.lowerSky, 0.12 * nearness);
   const bottomY = box.y + box.height;
   const stops: GradientStop[] = [
     [0, top],
@@ -97,7 +97,7 @@ export function drawSwell(random: Random, swell: Swell, palette: SkyPalette): Sh
       paint: createVerticalGradient(
         baseY - amplitude,
         baseY,
-        createFadeStops(getLitColor(palette, 0.6), [0.7, 0.3, 0.04]),
+        createFadeStops(getLitColor(palette, 0.6), [0.85, 0.45, 0.1]),
       ),
       strokeWidth: 0.5 + 0.4 * nearness,
     },
@@ -109,7 +109,7 @@ export function drawWhitecaps(random: Random, swell: Swell, foam: string): Shape
   const { nearness, baseY, amplitude } = swell;
   const crest = createCrest(random, swell);
   const getCover = (point: Point): number =>
-    nearness * Math.max(0, (baseY - point[1]) / amplitude - 0.34);
+    nearness * Math.max(0, (baseY - point[1]) / amplitude - 0.22);
   const drawCap = (thickness: number, opacity: number): Shape => {
     const lowerEdge = crest.map((point): Point => [
       point[0],
@@ -123,8 +123,8 @@ export function drawWhitecaps(random: Random, swell: Swell, foam: string): Shape
     return cover > 0 ? traceDot([point[0], point[1] + cover * random.drawUniform(-3, 20)]) : '';
   });
   return [
-    drawCap(13, 0.2),
-    drawCap(4.5, 0.8),
+    drawCap(14, 0.22),
+    drawCap(5, 0.9),
     { path: bubbles, paint: foam, opacity: 0.6, strokeWidth: 0.8 },
   ];
 }

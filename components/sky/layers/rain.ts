@@ -47,7 +47,7 @@ const FAR_RAIN: RainDepth = {
   share: 0.55,
   length: 11,
   width: 0.75,
-  opacity: 0.4,
+  opacity: 0.46,
 };
 const MIDDLE_RAIN: RainDepth = {
   name: 'middle',
@@ -57,7 +57,7 @@ const MIDDLE_RAIN: RainDepth = {
   share: 0.33,
   length: 20,
   width: 1,
-  opacity: 0.52,
+  opacity: 0.6,
 };
 const NEAR_RAIN: RainDepth = {
   name: 'near',
@@ -80,7 +80,7 @@ function createRainSheets(depth: RainDepth, { stage, intensity, wind }: LayerCon
   const overhang = (slant * (depth.bottomY - top)) / 2 + SHEET_SCATTER;
   const area = createBand(stage, middleY - sheetHeight / 2, middleY + sheetHeight / 2, overhang);
   const streakCount =
-    (scaleCount(stage, interpolate(120, 600, intensity)) * depth.share * area.width) /
+    (scaleCount(stage, interpolate(170, 760, intensity)) * depth.share * area.width) /
     stage.width /
     (SHEET_COUNT - 1);
   const traceStreaks = (random: Random): string =>
@@ -93,7 +93,8 @@ function createRainSheets(depth: RainDepth, { stage, intensity, wind }: LayerCon
     name: `${depth.name}Rain${index}`,
     slot: depth.slot,
     box: { ...area, height: area.height + length },
-    resolution: RESOLUTION.soft * (wind > 0 ? 1.05 : 1.25),
+    resolution: RESOLUTION.fine * (wind > 0 ? 0.75 : 1),
+
     motions: [
       createEmission({
         lifetimeSeconds: fall / depth.speed,

@@ -62,7 +62,7 @@ export function createRingField({ stage, intensity }: LayerContext, index: numbe
     ],
     draw: (random) => [
       {
-        path: joinPaths(scaleCount(stage, interpolate(12, 56, intensity)), () => {
+        path: joinPaths(scaleCount(stage, interpolate(16, 76, intensity)), () => {
           const center = drawPointInBox(random, box, 3);
           const radius =
             interpolate(2, 10, (center[1] - box.y) / box.height) * random.drawUniform(0.5, 1.2);

@@ -81,7 +81,7 @@ function createCellGlow({ stage, intensity }: LayerContext, index: number): Spri
     resolution: RESOLUTION.blurred,
     motions: [createLightning({ index, count: CELLS.length }, 30)],
     draw: () => [
-      drawGlow(center, [radius, radius * 0.6], LIGHTNING_VIOLET, 0.62),
+      drawGlow(center, [radius, radius * 0.6], LIGHTNING_VIOLET, 0.5),
       drawGlow(center, [radius * 0.45, radius * 0.26], LIGHTNING_CORE, 0.55),
     ],
   };
@@ -142,13 +142,13 @@ export function createStormLayer(context: LayerContext): SpriteSet {
     ...createGlowSprite(
       'afterglow',
       'clouds',
-      [stage.valleyX - 30, getSkyY(stage, 228)],
-      [170, 88],
+      [stage.valleyX - 30, getSkyY(stage, 222)],
+      [175, 104],
       LIGHTNING_VIOLET,
-      0.46,
+      0.72,
     ),
     order: getBankOrder(2) - 0.05,
-    motions: [createShimmer(13, 0.55), createSway(47, { x: 50 })],
+    motions: [createShimmer(13, 0.6), createSway(47, { x: 50 })],
   };
   const cloudLight: Sprite = {
     ...createGlowSprite(
@@ -176,10 +176,24 @@ export function createStormLayer(context: LayerContext): SpriteSet {
     essentials: [banks[1], banks[2], cloudLight],
     details: [
       [banks[0], banks[3]],
-      cells,
       [afterglow],
+      cells,
       [createBolt(context, 0), createBolt(context, 1)],
       [reflection],
+      [
+        {
+          ...createGlowSprite(
+            'valleyGlow',
+            'clouds',
+            [stage.valleyX, 350],
+            [120, 70],
+            LIGHTNING_VIOLET,
+            0.34,
+          ),
+          order: 0.55,
+          motions: [createShimmer(17, 0.4)],
+        },
+      ],
       [createFogBank('scud', 'valley', createBand(stage, 318, 378, 90), palette.lowerSky, 0.6)],
     ],
   };

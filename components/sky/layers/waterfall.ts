@@ -6,7 +6,12 @@ import { CLIFF_BASE_Y, CLIFF_TOP_Y } from '@/components/sky/landscape/headlandGe
 import { getLitColor } from '@/components/sky/landscape/terrainColors';
 import { createEmission } from '@/components/sky/motion/ambientMotions';
 import type { LayerContext } from '@/components/sky/picture/blend';
-import { RESOLUTION, type Sprite, type SpriteSet } from '@/components/sky/picture/sprite';
+import {
+  LUMINOUS_GAIN,
+  RESOLUTION,
+  type Sprite,
+  type SpriteSet,
+} from '@/components/sky/picture/sprite';
 import { getSkyY } from '@/components/sky/picture/stage';
 import { interpolate } from '@/domain/math';
 
@@ -92,7 +97,7 @@ export function createWaterfallLayer(context: LayerContext): SpriteSet {
     slot: 'islands',
     box,
     resolution: RESOLUTION.sharp,
-    opacityGain: 2.5,
+    opacityGain: LUMINOUS_GAIN,
     draw: (random) => cascades.flatMap((cascade) => drawCascade(random, cascade, palette)),
   };
   const mist = generateItems(3, (_, index): Sprite => ({

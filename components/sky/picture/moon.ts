@@ -22,14 +22,12 @@ import { getSoundPalette } from '@/domain/skyPalette';
 import type { Random } from '@/dsp/primitives/random';
 
 import type { Environment, Moon } from './blend';
-import { RESOLUTION, type Sprite, type SpriteSet } from './sprite';
+import { LUMINOUS_GAIN, RESOLUTION, type Sprite, type SpriteSet } from './sprite';
 import { HORIZON_Y } from './stage';
 
 /** The moon's shapes are drawn at this radius around the origin, then scaled. */
 const MODEL_RADIUS = 100;
 const GLITTER_BOTTOM_Y = 570;
-/** A translucent moon looks grey, so the disc fades later than its glow. */
-const DISC_GAIN = 2.2;
 
 /** The near side's seas: x, y and two radii. Neighbours overlap, as they do on the moon. */
 const MARIA = [
@@ -154,7 +152,7 @@ export function createMoonSprites(moon: Moon, environment: Environment): SpriteS
     order: 0.5,
     box: createCenteredBox(center, radius + 1),
     resolution: RESOLUTION.sharp,
-    opacityGain: DISC_GAIN,
+    opacityGain: LUMINOUS_GAIN,
     draw: (random) =>
       positionShapes(drawDisc(random, moon, environment), center, radius / MODEL_RADIUS),
   };

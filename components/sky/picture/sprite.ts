@@ -34,6 +34,8 @@ export const RESOLUTION = { sharp: 1, fine: 0.65, soft: 0.45, blurred: 0.2 } as 
 
 /** Opacity gain of an object, which must not look translucent in a quiet layer. */
 export const SOLID_GAIN = 5;
+/** Opacity gain of the moon, flames and falling water, which look grey when translucent. */
+export const LUMINOUS_GAIN = 2.3;
 /** Opacity gain of clouds, swell and lamps. */
 export const DENSE_GAIN = 1.5;
 

@@ -30,7 +30,8 @@ export async function createStorageController(
     clock,
     onFailure(failure, key, cause) {
       log.logError(`${failure} for storage key "${key}"`, cause);
-      notices.showNotice(failure);
+      const hasOwnNotice = failure === 'dataUnreadable' && key === NURSERY_FORMAT.key;
+      if (!hasOwnNotice) notices.showNotice(failure);
     },
     onRecovery() {
       if (!persistedStores.some((store) => store.isFailing())) notices.dismissNotice('saveFailed');

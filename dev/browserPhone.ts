@@ -1,9 +1,9 @@
 import type { Services } from '@/services';
 import { createPhoneClock } from '@/services/phone/clock';
-import { createPhoneDeviceLocale } from '@/services/phone/deviceLocale';
 import { createPhoneLog } from '@/services/phone/log';
 
 import { type BrowserAudio, createBrowserAudio } from './browserAudio';
+import { createBrowserLocale } from './browserLocale';
 import { createStandIns, type StandIns } from './createStandIns';
 import { createSimulation, type Simulation, type SimulationState } from './simulation';
 
@@ -36,7 +36,7 @@ export function createBrowserPhone(): BrowserPhone {
       ...standIns,
       audio: createBrowserAudio(),
       clock: { ...createPhoneClock(), getNowMs: () => Date.now() + clockOffsetMs },
-      deviceLocale: createPhoneDeviceLocale(),
+      deviceLocale: createBrowserLocale(),
       log: createPhoneLog(),
     },
     advanceClock(durationMs) {

@@ -65,15 +65,8 @@ test('an impossible time is refused and the editor stays open', async ({ page })
 });
 
 test.describe('on a device with British preferences', () => {
-  test.beforeEach(async ({ page }) => {
-    await openDawn(page);
-    // Chromium reports neither preference to expo-localization.
-    await page.evaluate(() => {
-      const preferences = { languageTags: ['en-GB'], uses24HourClock: true, firstWeekday: 1 };
-      phone.services.deviceLocale.getPreferences = () => preferences;
-    });
-    await returnToForeground(page);
-  });
+  test.use({ locale: 'en-GB' });
+  test.beforeEach(({ page }) => openDawn(page));
 
   test('the wake time uses the 24-hour clock', async ({ page }) => {
     await typeWakeTime(page, '19', '5');

@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 
-import { ProGate } from '@/components/clock/ProGate';
+import { ProGate } from '@/components/navigation/ProGate';
 import { DawnScreen } from '@/components/dawn/DawnScreen';
 import { useAppStore } from '@/hooks/useRuntime';
 

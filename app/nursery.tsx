@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 
-import { ProGate } from '@/components/clock/ProGate';
+import { ProGate } from '@/components/navigation/ProGate';
 import { NurseryScreen } from '@/components/nursery/NurseryScreen';
 import { VOLUME_CAP_RANGE } from '@/domain/nursery';
 import { useAppStore } from '@/hooks/useRuntime';

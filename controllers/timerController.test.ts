@@ -24,7 +24,7 @@ test('acceptance 4: a 15 min timer fades from 10:00, is silent at 15:00 and remo
 
   await phone.run(10 * MINUTE_MS - 100);
   expect(getOutputLevel(phone)).toBeCloseTo(0.5, 3);
-  expect(phone.surfaces.countdown?.subtitle).toBe('Fades out at 10:15 pm');
+  expect(phone.surfaces.countdown?.subtitle).toBe('Fades out at 10:15\u00a0pm');
 
   await phone.run(5 * SECOND_MS + 100);
   expect(getOutputLevel(phone)).toBeCloseTo(0.5 * 10 ** (-1 / 20), 3);

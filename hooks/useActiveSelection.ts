@@ -1,8 +1,6 @@
 import { useMemo } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import type { Selection } from '@/domain/mix';
-import { getSelectionName } from '@/i18n/names';
 
 import { useAppStore } from './useRuntime';
 
@@ -12,9 +10,4 @@ export function useActiveSelection(): Selection {
   const layers = useAppStore('session', (session) => session.layers);
   const sourceId = useAppStore('session', (session) => session.sourceId);
   return useMemo(() => preview ?? { layers, sourceId }, [preview, layers, sourceId]);
-}
-
-export function useSelectionName(selection: Selection): string {
-  const { t } = useTranslation();
-  return useAppStore('library', ({ mixes }) => getSelectionName(t, selection, mixes));
 }

@@ -6,10 +6,10 @@ async function createLanguageFormatters(language, uses24HourClock = false) {
 }
 
 test.each([
-  ['00:05', '12:05 am'],
-  ['06:45', '6:45 am'],
-  ['12:00', '12:00 pm'],
-  ['23:27', '11:27 pm'],
+  ['00:05', '12:05\u00a0am'],
+  ['06:45', '6:45\u00a0am'],
+  ['12:00', '12:00\u00a0pm'],
+  ['23:27', '11:27\u00a0pm'],
 ])('%s on a 12-hour clock is %s', async (time, expected) => {
   expect((await createLanguageFormatters('en')).formatTime(time)).toBe(expected);
 });
@@ -23,9 +23,9 @@ test('Japanese puts the period before the digits', async () => {
 });
 
 test.each([
-  [1, '1 min'],
-  [3_600_000, '1 h'],
-  [28_980_000, '8 h 3 min'],
+  [1, '1\u00a0min'],
+  [3_600_000, '1\u00a0h'],
+  [28_980_000, '8\u00a0h 3\u00a0min'],
 ])('a duration of %d ms is %s', async (durationMs, expected) => {
   expect((await createLanguageFormatters('en')).formatDuration(durationMs)).toBe(expected);
 });

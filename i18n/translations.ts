@@ -2,11 +2,7 @@
 import type { Language } from '@/domain/language';
 
 const LOADERS: Record<Language, () => object> = {
-  en: () => ({
-    ...require('@/locales/en.json'),
-    ...require('./night.json'),
-    ...require('./time.json'),
-  }),
+  en: () => require('@/locales/en.json'),
   es: () => require('@/locales/es.json'),
   fr: () => require('@/locales/fr.json'),
   de: () => require('@/locales/de.json'),

@@ -45,7 +45,7 @@ export function ClockFace({
       aria-label={formatTime(time)}
       style={[styles.row, isPeriodFirst && styles.reversed, { gap: fontSize * GAP_RATIO }]}
     >
-      <View dir="ltr" style={[styles.row, styles.digits, { gap: fontSize * GAP_RATIO }]}>
+      <View dir="ltr" style={[styles.row, { direction: 'ltr', gap: fontSize * GAP_RATIO }]}>
         <Text
           preset="clock"
           color={color}
@@ -71,5 +71,4 @@ export function ClockFace({
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', alignItems: 'baseline' },
   reversed: { flexDirection: 'row-reverse' },
-  digits: { direction: 'ltr' },
 });

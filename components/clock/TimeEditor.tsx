@@ -56,7 +56,8 @@ export function TimeEditor({
 
   return (
     <View style={styles.editor}>
-      <View dir="ltr" style={styles.digits}>
+      {/* Hours precede minutes in right-to-left languages too. */}
+      <View dir="ltr" style={[styles.digits, { direction: 'ltr' }]}>
         <DigitStepper
           unit="hour"
           text={draft.hourText}
@@ -95,9 +96,7 @@ export function TimeEditor({
 
 const styles = StyleSheet.create({
   editor: { gap: spacing.sm },
-  // Hours precede minutes in right-to-left languages too.
   digits: {
-    direction: 'ltr',
     flexDirection: 'row',
     alignItems: 'center',
     justifyContent: 'center',

@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { IconNote } from '@/components/clock/IconNote';
+import { IconNote } from '@/components/ui/IconNote';
 import { VOLUME_CAP_RANGE } from '@/domain/nursery';
 import { useAccessEndMs, useTrialEndMs } from '@/hooks/useEntitlement';
 import { useFormatters } from '@/hooks/useFormatters';

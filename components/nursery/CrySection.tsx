@@ -2,7 +2,7 @@ import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { IconNote } from '@/components/clock/IconNote';
+import { IconNote } from '@/components/ui/IconNote';
 import { Banner } from '@/components/ui/Banner';
 import { Divider, Panel } from '@/components/ui/Panel';
 import { SwitchRow } from '@/components/ui/Row';

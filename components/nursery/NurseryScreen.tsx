@@ -4,7 +4,6 @@ import { useTranslation } from 'react-i18next';
 import { Banner } from '@/components/ui/Banner';
 import { Button } from '@/components/ui/Button';
 import { Screen } from '@/components/ui/Screen';
-import { useLayout } from '@/components/ui/useLayout';
 import { useIsUnlocked } from '@/hooks/useEntitlement';
 import { openProFeature, openProSheet } from '@/hooks/useProNavigation';
 import { useAppStore, useControllers } from '@/hooks/useRuntime';
@@ -16,7 +15,6 @@ import { VolumeCapPanel } from './VolumeCapPanel';
 export function NurseryScreen(): ReactElement {
   const { t } = useTranslation();
   const { nursery, notices } = useControllers();
-  const { isLargeText } = useLayout();
   const isUnlocked = useIsUnlocked();
   const needsReview = useAppStore('nursery', (settings) => settings.needsReview);
   // The review banner replaces the notice, which would cover the header.
@@ -27,7 +25,7 @@ export function NurseryScreen(): ReactElement {
       title={t('nursery.title')}
       footer={
         <Button
-          icon={isLargeText ? undefined : 'bed-outline'}
+          icon="bed-outline"
           label={t('nursery.startBedside')}
           onPress={() => openProFeature('/bedside', isUnlocked)}
         />

@@ -43,8 +43,9 @@ export function Button({
 }: ButtonProps): ReactElement {
   const { content, fill, border } = VARIANTS[variant];
   const isInRow = use(IsInButtonRowContext);
-  // Two buttons fit across a narrow screen only without their icons.
-  const hasIconRoom = !useLayout().isNarrow || !isInRow;
+  const { isNarrow, isLargeText } = useLayout();
+  // On a narrow screen, two buttons or large text fit only without the icon.
+  const hasIconRoom = !isNarrow || !(isInRow || isLargeText);
   return (
     <Touchable
       aria-label={label}
@@ -96,5 +97,5 @@ const styles = StyleSheet.create({
   inRow: { paddingHorizontal: spacing.md, gap: spacing.xs + 2 },
   busy: { opacity: 1 },
   borderless: { borderWidth: 0 },
-  label: { flexShrink: 1 },
+  label: { flexShrink: 1, minWidth: 0 },
 });

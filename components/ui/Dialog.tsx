@@ -1,3 +1,4 @@
+import { useIsFocused } from 'expo-router';
 import type { ReactElement, ReactNode } from 'react';
 import { KeyboardAvoidingView, Modal, Pressable, ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -30,8 +31,11 @@ export function Dialog({
 }: DialogProps): ReactElement {
   const insets = useSafeAreaInsets();
   const isEntering = useIsEntering();
+  // A native modal covers every screen, so it gives way to one that opens above it: the alarm's.
+  const isFocused = useIsFocused();
   return (
     <Modal
+      visible={isFocused}
       transparent
       statusBarTranslucent
       navigationBarTranslucent

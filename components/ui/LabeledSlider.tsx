@@ -23,6 +23,6 @@ export function LabeledSlider({ style, ...sliderProps }: SliderProps): ReactElem
 }
 
 const styles = StyleSheet.create({
-  header: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
-  label: { flex: 1 },
+  header: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: spacing.md },
+  label: { flexGrow: 1, flexShrink: 1 },
 });

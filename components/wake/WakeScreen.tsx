@@ -4,7 +4,7 @@ import { ScrollView, StyleSheet, View } from 'react-native';
 import { SafeAreaView } from 'react-native-safe-area-context';
 
 import { ClockFace } from '@/components/clock/ClockFace';
-import { useRetainedScreen } from '@/components/clock/useRetainedScreen';
+import { useRetainedScreen } from '@/components/navigation/useRetainedScreen';
 import { DawnSky } from '@/components/dawn/DawnSky';
 import { Text } from '@/components/ui/Text';
 import { useLayout } from '@/components/ui/useLayout';

@@ -33,7 +33,10 @@ describe('with playback stopped', () => {
     lockScreen(phone);
     await phone.run(2 * MINUTE_MS);
     expect(phone.notifications.rungAlarms).toMatchObject([
-      { ringsAtMs: parseLocalTime('2027-01-12T07:00'), body: 'It’s 7:00 am. Time to wake up.' },
+      {
+        ringsAtMs: parseLocalTime('2027-01-12T07:00'),
+        body: 'It’s 7:00\u00a0am. Time to wake up.',
+      },
     ]);
   });
 

@@ -1,8 +1,8 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { Icon, type IconName } from '@/components/ui/Icon';
-import { Text } from '@/components/ui/Text';
+import { Icon, type IconName } from './Icon';
+import { Text } from './Text';
 import { colors, spacing } from '@/theme';
 
 interface IconNoteProps {

@@ -2,20 +2,17 @@ import { convertDecibelsToGain, interpolateGeometrically } from '@/domain/math';
 import { createDrift } from '@/dsp/primitives/drift';
 import { createHarmonicTone } from '@/dsp/primitives/harmonicTone';
 import { createNoiseBand } from '@/dsp/primitives/noiseBand';
-import { createReverb } from '@/dsp/primitives/reverb';
 import type { ModelContext, RenderQuantum } from '@/dsp/soundModel';
 
 const BLADE_COUNT = 5;
 /** At the middle setting. */
 const REVOLUTIONS_PER_SECOND = 17.5;
 /** One pressure pulse for each blade that passes a strut. */
-const BLADE_TONE = { level: 0.072, harmonics: [1, 0.85, 0.28, 0.17, 0.14, 0.14] };
+const BLADE_TONE = { level: 0.076, harmonics: [1, 0.85, 0.28, 0.17, 0.14, 0.14] };
 /** The motor's core vibrates at twice the mains frequency, whatever the speed. */
 const MOTOR_HUM = { level: 0.016, frequencyHz: 120, harmonics: [1, 0.35, 0.25, 0.08, 0.05, 0.03] };
 /** The turbulent wake of the blades. */
-const AIR = { level: 0.04, frequencyHz: 150, q: 0.55 };
-/** The box's own modes colour the air noise. */
-const HOUSING = { sizeSeconds: 0.005, decaySeconds: 0.016, wetGain: 0.27 };
+const AIR = { level: 0.039, frequencyHz: 150, q: 0.55 };
 /** The blades are not perfectly matched, so the air noise pulses once a revolution. */
 const IMBALANCE_DEPTH = 0.08;
 
@@ -25,7 +22,6 @@ export function createBoxFan({ output, random }: ModelContext): RenderQuantum {
   const bladeTone = createHarmonicTone(output);
   const motorHum = createHarmonicTone(output);
   const air = createNoiseBand(output, random);
-  const housing = createReverb(output, HOUSING);
   const voltage = createDrift(random, 60, quantumSeconds);
   const wobble = createDrift(random, 0.9, quantumSeconds);
   // Uneven inflow makes each harmonic wax and wane by itself, the higher ones faster and further.
@@ -47,7 +43,6 @@ export function createBoxFan({ output, random }: ModelContext): RenderQuantum {
       q: AIR.q,
       level: AIR.level * speed * imbalanceGain,
     });
-    housing.render();
     motorHum.render(MOTOR_HUM);
     bladeTone.render({
       frequencyHz: BLADE_COUNT * revolutionsPerSecond,

@@ -123,8 +123,8 @@ describe.each(SOUND_IDS)('%s', (soundId) => {
     expect(lufs).toBeLessThanOrEqual(getSoundLufsRange(soundId).maximum);
   });
 
-  it('is audible on a phone speaker', () => {
-    expect(measurePhoneSpeakerLufs(middle)).toBeGreaterThanOrEqual(MINIMUM_PHONE_SPEAKER_LUFS);
+  it('is audible on a phone speaker, even at the lowest intensity', () => {
+    expect(measurePhoneSpeakerLufs(lowest)).toBeGreaterThanOrEqual(MINIMUM_PHONE_SPEAKER_LUFS);
   });
 
   it('keeps its pinned spectrum', () => {

@@ -69,9 +69,9 @@ export function createFire({ output, random }: ModelContext): RenderQuantum {
     const flickerAmount = flicker.advance();
     const flameDb = 0.8 * fuel.advance() + 1.5 * flareAmount + ROAR.flickerDb * flickerAmount;
     const flameGain =
-      interpolateGeometrically(0.6, 1.66, intensity) * convertDecibelsToGain(flameDb);
-    const density = interpolateGeometrically(0.35, 2.8, intensity) * (1 + 0.6 * flareAmount);
-    const crackleGain = interpolateGeometrically(0.7, 1.15, intensity);
+      interpolateGeometrically(0.68, 1.5, intensity) * convertDecibelsToGain(flameDb);
+    const density = interpolateGeometrically(0.4, 2.6, intensity) * (1 + 0.6 * flareAmount);
+    const crackleGain = interpolateGeometrically(0.8, 1.05, intensity);
     const brightness = interpolateGeometrically(0.8, 1.25, intensity);
 
     roar.render({

@@ -1,6 +1,5 @@
 import { convertDecibelsToGain, interpolate, interpolateGeometrically } from '@/domain/math';
 import { limitBus } from '@/dsp/limiter';
-import { createBusFilter } from '@/dsp/primitives/busFilter';
 import { createDrift } from '@/dsp/primitives/drift';
 import { createGrainField, createImpactSource } from '@/dsp/primitives/grainFields';
 import { createNoiseBand } from '@/dsp/primitives/noiseBand';
@@ -8,49 +7,38 @@ import { createPoissonProcess } from '@/dsp/primitives/poissonProcess';
 import { createSwellSequence, mixSwells } from '@/dsp/primitives/swells';
 import type { ModelContext, RenderQuantum } from '@/dsp/soundModel';
 
-/** The far end of the lightning channel, and echoes from the land. It never quite stops. */
-const RUMBLE = {
-  level: 0.12,
-  floor: 0.18,
-  frequencyHz: 120,
-  q: 1.1,
-  peakDelaySeconds: 0.4,
-  riseExponent: 2,
-  fallExponent: 1.6,
-};
-/** The near end of the channel. */
+/** The whole lightning channel, and its echoes from the land. It never quite stops. */
 const ROLL = {
-  level: 0.13,
-  floor: 0.09,
-  frequencyHz: 230,
-  q: 0.8,
+  level: 0.208,
+  floor: 0.14,
+  q: 0.5,
   peakDelaySeconds: 0,
   riseExponent: 2,
-  fallExponent: 2.2,
+  fallExponent: 2.6,
 };
+/** Air absorbs treble. Later sound has travelled farther, so a roll darkens as it decays. */
+const AIR = { darkestHz: 120, brightestHz: 330 };
 /** Shock waves from single segments of the channel, which make the roll rough. */
-const SHOCKS = { ratePerSecond: 70, amplitude: 0.5, distanceRatio: 4, lowHz: 120, highHz: 700 };
+const SHOCKS = { ratePerSecond: 60, amplitude: 0.35, distanceRatio: 6, lowHz: 130, highHz: 570 };
 /** Each bend of the channel that faces the listener sends one peal. */
 const PEAL = {
-  firstLevel: 0.7,
-  ratePerSecond: 2.6,
+  firstLevel: 0.6,
+  ratePerSecond: 2.7,
   attackSeconds: 0.05,
   decaySeconds: 0.3,
-  floor: 0.25,
+  floor: 0.2,
 };
+/** Echoes come and go slowly, and interference makes the level shudder. */
+const FLUTTER = { echoDb: 1.8, roughnessDb: 1.9 };
 /** The storm's own rain, far away. */
-const FAR_RAIN = { level: 0.0026, frequencyHz: 1200, q: 0.3 };
-/** Air absorbs treble. Later sound has travelled farther, so a roll darkens as it decays. */
-const AIR = { darkestHz: 450, brightestHz: 1300 };
+const FAR_RAIN = { level: 0.0022, frequencyHz: 1200, q: 0.65 };
 
 /** Distant to near. */
 export function createThunder(context: ModelContext): RenderQuantum {
   const { output, random } = context;
   const { quantumSeconds } = output;
-  const rumbleBand = createNoiseBand(output, random);
   const rollBand = createNoiseBand(output, random);
   const shocks = createGrainField(output, random, SHOCKS, createImpactSource);
-  const air = createBusFilter(output);
   const farRain = createNoiseBand(output, random);
   const peals = createPoissonProcess(random, quantumSeconds);
   const storm = createDrift(random, 100, quantumSeconds);
@@ -65,8 +53,8 @@ export function createThunder(context: ModelContext): RenderQuantum {
     drawShape(intensity) {
       return {
         attackSeconds: random.drawUniform(1, 1.3) * interpolate(1.4, 1, intensity),
-        durationSeconds: random.drawUniform(10, 16),
-        strength: random.drawUniform(0.85, 1) * interpolateGeometrically(0.64, 1, intensity),
+        durationSeconds: random.drawUniform(12, 18),
+        strength: random.drawUniform(0.85, 1) * interpolateGeometrically(0.7, 1, intensity),
         startPan: random.drawUniform(-0.7, 0.7),
         endPan: random.drawUniform(-0.7, 0.7),
       };
@@ -83,7 +71,6 @@ export function createThunder(context: ModelContext): RenderQuantum {
 
   return (intensity) => {
     const swells = strikes.advance(intensity);
-    const rumble = mixSwells(swells, RUMBLE, RUMBLE.floor);
     const roll = mixSwells(swells, ROLL, ROLL.floor);
     // No peal starts during the attack, so that the level rises no faster than the swell does.
     if (swells.some((swell) => swell.ageSeconds < swell.attackSeconds)) {
@@ -94,31 +81,20 @@ export function createThunder(context: ModelContext): RenderQuantum {
     }
     pealLevel += pealSmoothing * (pealTarget - pealLevel);
     const unevenness = PEAL.floor + pealLevel;
-    const stormGain = convertDecibelsToGain(0.5 * storm.advance());
-    const rumbleGain =
-      stormGain * Math.sqrt(unevenness) * convertDecibelsToGain(3 * echo.advance());
-    const rollGain = stormGain * roll.level * unevenness;
+    const rollGain = roll.level * unevenness * convertDecibelsToGain(0.5 * storm.advance());
+    const flutterGain = convertDecibelsToGain(
+      FLUTTER.echoDb * echo.advance() + FLUTTER.roughnessDb * roughness.advance(),
+    );
     const brightness = interpolateGeometrically(0.75, 1.33, intensity);
 
-    rumbleBand.render({
-      type: 'lowPass',
-      frequencyHz: RUMBLE.frequencyHz * interpolate(0.8, 1.2, rumble.level),
-      q: RUMBLE.q,
-      level: RUMBLE.level * rumble.level * rumbleGain,
-      pan: 0.5 * rumble.pan,
-    });
     rollBand.render({
-      type: 'bandPass',
-      frequencyHz: ROLL.frequencyHz * brightness,
+      type: 'lowPass',
+      frequencyHz: brightness * interpolate(AIR.darkestHz, AIR.brightestHz, roll.level),
       q: ROLL.q,
-      level: ROLL.level * rollGain * convertDecibelsToGain(3.5 * roughness.advance()),
+      level: ROLL.level * rollGain * flutterGain,
       pan: roll.pan,
     });
     shocks.render(roll.level, brightness, rollGain);
-    air.render({
-      type: 'lowPass',
-      frequencyHz: brightness * interpolate(AIR.darkestHz, AIR.brightestHz, roll.level),
-    });
     farRain.render({ type: 'bandPass', ...FAR_RAIN });
     limitBus(output);
   };

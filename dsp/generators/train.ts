@@ -20,8 +20,8 @@ const RUMBLE = { level: 0.083, frequencyHz: 330, q: 1 };
 /** Wheels that roll on rough rail. */
 const ROLLING = { level: 0.016, frequencyHz: 1700, q: 1.4 };
 /** A wheel that drops into a rail joint shakes the sleeper, and rings the rail. */
-const THUD = { amplitude: 0.2, frequencyHz: 280, q: 3.4, decaySeconds: 0.033 };
-const CLACK = { amplitude: 0.068, frequencyHz: 950, q: 0.88, decaySeconds: 0.036 };
+const THUD = { amplitude: 0.21, frequencyHz: 280, q: 3.4, decaySeconds: 0.029 };
+const CLACK = { amplitude: 0.078, frequencyHz: 950, q: 0.88, decaySeconds: 0.025 };
 /** The modes of wheels and rails give all of it a metallic ring. */
 const STEEL = { sizeSeconds: 0.044, decaySeconds: 0.48, wetGain: 0.29 };
 /** Each pair of bogies grows louder as it nears, and fades as it leaves. */

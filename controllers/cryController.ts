@@ -1,6 +1,6 @@
 import { advanceCryResponse, IDLE_CRY_RESPONSE, respondToCry } from '@/domain/cryResponse';
 import { hasRunningAccess } from '@/domain/entitlement';
-import { createCryDetector } from '@/dsp/createCryDetector';
+import { createCryDetector, type CryDetector } from '@/dsp/createCryDetector';
 import { MIC_SAMPLE_RATE, type MicEvent } from '@/services/mic';
 
 import type { ControllerContext, TimeDriven } from './context';
@@ -21,7 +21,7 @@ export function createCryController({
 }: ControllerContext): CryController {
   const { mic, clock, log } = services;
   const { cry, nursery, player } = stores;
-  let detector: ReturnType<typeof createCryDetector> | null = null;
+  let detector: CryDetector | null = null;
 
   function shouldListen(): boolean {
     return (

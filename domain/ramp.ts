@@ -1,7 +1,7 @@
 import { clamp, convertDecibelsToGain, interpolateGeometrically } from './math';
 
 /** The quietest gain of a fade, since a line in decibels cannot reach zero. */
-export const MINIMUM_FADE_GAIN = convertDecibelsToGain(-60);
+const MINIMUM_FADE_GAIN = convertDecibelsToGain(-60);
 
 /** A change of gain that is linear in decibels. It holds `toGain` after `endMs`. */
 export interface Ramp {

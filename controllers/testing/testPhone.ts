@@ -4,7 +4,7 @@ import { launchSimulatedPhone, type SimulatedPhone } from '@/dev/simulatedPhone'
 import { createLayer } from '@/domain/sound';
 
 /** A Monday evening. */
-export const EVENING = '2027-01-11T22:00:00';
+const EVENING = '2027-01-11T22:00:00';
 
 export function parseLocalTime(localTime) {
   return new Date(localTime).getTime();

@@ -117,6 +117,14 @@ test.each([
   expect(await billing.getReceiptDates()).toEqual({ status: 'loaded', datesMs });
 });
 
+test('a cancelled sign-in for the receipt dates is not requested again', async () => {
+  const { store, billing } = setUp('ios');
+  store.getAppTransactionDates.mockRejectedValue(new Error('userCancelled'));
+  await billing.getReceiptDates();
+  await billing.getReceiptDates();
+  expect(store.getAppTransactionDates).toHaveBeenCalledTimes(1);
+});
+
 test('a listener hears purchase changes until it unsubscribes', () => {
   const { store, billing } = setUp('ios');
   const listener = jest.fn();

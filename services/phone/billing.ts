@@ -30,6 +30,15 @@ function deriveOwnership(purchases: StorePurchase[]): OwnershipResult {
 export function createPhoneBilling(): Billing {
   const store = requireBillingModule();
   const isAppStore = Platform.OS === 'ios';
+  let appDatesPromise: Promise<number[]> | undefined;
+
+  /**
+   * Asks once per process, even after a failure. The call shows a sign-in prompt to a signed-out
+   * user, and closing the prompt is a return to the foreground, which reads the dates again.
+   */
+  function readAppDates(): Promise<number[]> {
+    return (appDatesPromise ??= store.getAppTransactionDates());
+  }
 
   /** Google Play refunds a purchase after 3 unacknowledged days. Each ownership read retries. */
   async function acknowledgePurchase({ state, unacknowledgedToken }: StorePurchase): Promise<void> {
@@ -81,7 +90,7 @@ export function createPhoneBilling(): Billing {
         const purchaseDatesMs = purchases
           .filter(({ state }) => state === 'purchased')
           .map(({ purchasedAtMs }) => purchasedAtMs);
-        const appDatesMs = isAppStore ? await store.getAppTransactionDates() : [];
+        const appDatesMs = isAppStore ? await readAppDates() : [];
         return { status: 'loaded' as const, datesMs: [...appDatesMs, ...purchaseDatesMs] };
       }),
 

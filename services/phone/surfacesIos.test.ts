@@ -1,4 +1,5 @@
-import { Linking } from 'react-native';
+import { clearInitialURL } from 'expo-linking';
+import { AppState, Linking } from 'react-native';
 
 import { getSoundPalette } from '@/domain/skyPalette';
 import { HOUR_MS } from '@/domain/time';
@@ -6,6 +7,8 @@ import { createWidgetArtwork } from '@/widgets/widgetArtwork';
 
 import { createIosSurfaces } from './surfacesIos';
 import { createNativeModule } from './testing/nativeModule';
+
+jest.mock('expo-linking', () => ({ clearInitialURL: jest.fn() }));
 
 const STOP_LINK = 'lullmere://command/stop';
 
@@ -76,4 +79,15 @@ test('an intent that runs after launch is opened', async () => {
   native.emit('onIntentLinkRecorded');
   await jest.runAllTimersAsync();
   expect(Linking.openURL.mock.calls).toEqual([[STOP_LINK]]);
+});
+
+test.each([
+  ['background', 1],
+  ['inactive', 0],
+  ['active', 0],
+])('the %s state clears the latest link %i times', (state, expectedCallCount) => {
+  setUp();
+  const [, handleStateChange] = AppState.addEventListener.mock.lastCall;
+  handleStateChange(state);
+  expect(clearInitialURL).toHaveBeenCalledTimes(expectedCallCount);
 });

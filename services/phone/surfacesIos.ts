@@ -1,4 +1,5 @@
-import { Linking } from 'react-native';
+import { clearInitialURL } from 'expo-linking';
+import { AppState, Linking } from 'react-native';
 
 import { HOUR_MS } from '@/domain/time';
 import type { SurfacesModule } from '@/modules/surfaces';
@@ -32,10 +33,21 @@ function forwardIntentLinks(surfaces: SurfacesModule): void {
   forwardLink();
 }
 
+/**
+ * iOS can disconnect a background app's scene and keep its process. The router of the next scene
+ * starts at the latest link, which would run that command a second time.
+ */
+function clearLinkInBackground(): void {
+  AppState.addEventListener('change', (state) => {
+    if (state === 'background') clearInitialURL();
+  });
+}
+
 export function createIosSurfaces(surfaces: SurfacesModule): Surfaces {
   // The native functions run concurrently, so an end could overtake the start before it.
   const runSerially = createSerialQueue();
   forwardIntentLinks(surfaces);
+  clearLinkInBackground();
 
   return {
     updateWidget({ palette, ...text }) {

@@ -1,5 +1,4 @@
 import type { CommandParameters } from '@/domain/command';
-import type { Unsubscribe } from '@/domain/events';
 import { SECOND_MS } from '@/domain/time';
 import type { Mixer } from '@/dsp/createMixer';
 
@@ -46,7 +45,7 @@ export interface Controllers {
 /**
  * Creates the controllers and connects them to the device's events. Android stops JavaScript
  * timers when the screen locks, so every rule that depends on time runs from one `advanceTime`:
- * on audio events, on notification events, and each second in the foreground.
+ * on audio events, on notification events, and each second while timers run.
  */
 export function createControllers(
   context: ControllerContext,
@@ -66,12 +65,12 @@ export function createControllers(
   const wake = createWakeController(context, playback, rise);
   const alarms = createAlarmScheduler(context);
 
-  // The timer precedes Dawn: a fade that has ended is no longer sound that can rise.
+  // Playback and the timer precede Dawn: sound that has ended can no longer rise.
   const timeDriven = [
+    playback,
     timer,
     wake,
     entitlement,
-    playback,
     rise,
     alarms,
     watch,
@@ -79,7 +78,7 @@ export function createControllers(
     output,
     storage,
   ];
-  let stopInterval: Unsubscribe | null = null;
+  const launchTimeZone = stores.device.getState().locale.timeZone;
 
   function advanceTime(): void {
     const nowMs = services.clock.getNowMs();
@@ -87,21 +86,18 @@ export function createControllers(
   }
 
   function handleForegroundChange(isForeground: boolean): void {
-    stores.device.setState({ isForeground, locale: services.deviceLocale.getPreferences() });
+    const locale = services.deviceLocale.getPreferences();
+    stores.device.setState({ isForeground, locale });
     advanceTime();
     entitlement.refreshEntitlement();
-    stopInterval?.();
-    stopInterval = null;
     if (!isForeground) return;
 
+    // Hermes caches the UTC offset, so local times stay in the old zone until it restarts.
+    if (locale.timeZone !== launchTimeZone) notices.showNotice('timeZoneChanged');
     dawn.refreshPermission();
     alarms.rescheduleAlarms();
     watch.refreshPairing();
     cry.refreshListening();
-    stopInterval = services.clock.startInterval(() => {
-      advanceTime();
-      output.checkProgress();
-    }, SECOND_MS);
   }
 
   const controllers: Controllers = {
@@ -127,6 +123,10 @@ export function createControllers(
   handleForegroundChange(services.lifecycle.isForeground());
   startSurfacesController(context);
   services.lifecycle.subscribe(handleForegroundChange);
+  services.clock.startInterval(() => {
+    advanceTime();
+    output.checkProgress();
+  }, SECOND_MS);
   services.audio.subscribe((event) => {
     if (event.type === 'blockEnded') output.handleBlockEnded(event.blockId);
     advanceTime();

@@ -61,6 +61,19 @@ test('the microphone is off while no sound plays', async () => {
   expect(phone.mic.isListening).toBe(false);
 });
 
+test('a pause while the microphone is starting leaves it off', async () => {
+  const phone = await launchProPhone();
+  await phone.controllers.nursery.setCryDetection(true);
+  const startMic = phone.mic.start;
+  phone.mic.start = (notice) => {
+    phone.controllers.playback.pause();
+    return startMic(notice);
+  };
+  phone.controllers.playback.play();
+  await phone.run(1000);
+  expect(phone.mic.isListening).toBe(false);
+});
+
 test('a denied permission leaves detection off', async () => {
   const phone = await launchProPhone({ simulation: { promptAnswer: 'deny' } });
   expect(await phone.controllers.nursery.setCryDetection(true)).toBe('micDenied');

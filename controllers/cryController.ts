@@ -37,16 +37,16 @@ export function createCryController({
     notices.showNotice('micRevoked');
   }
 
-  async function applyListening(): Promise<void> {
+  async function applyListening(isNeeded: boolean): Promise<void> {
     await verifyPermission();
     const { micStatus } = cry.getState();
-    if (shouldListen() && micStatus !== 'listening') {
+    if (isNeeded && nursery.getState().cryDetection && micStatus !== 'listening') {
       await mic.start({
         title: i18n.t('system.listeningTitle'),
         body: i18n.t('system.listeningBody'),
       });
       cry.setState({ micStatus: 'listening' });
-    } else if (!shouldListen() && micStatus !== 'off') {
+    } else if (!isNeeded && micStatus !== 'off') {
       detector = null;
       cry.setState({ micStatus: 'off' });
       await mic.stop();

@@ -114,8 +114,9 @@ export function createEntitlementController({
       const trialEndMs = getTrialEndMs(state);
       const isRecentlyRecorded =
         trialEndMs !== null &&
+        state.lastObservedAt !== null &&
         nowMs < trialEndMs &&
-        Math.abs(nowMs - Date.parse(state.lastObservedAt ?? '')) < TRIAL_RECORD_INTERVAL_MS;
+        Math.abs(nowMs - Date.parse(state.lastObservedAt)) < TRIAL_RECORD_INTERVAL_MS;
       if (!isRecentlyRecorded) updateEntitlement(advanceEntitlement);
     },
   };

@@ -15,13 +15,14 @@ export function createTransition(
 }
 
 /** Makes the gain glide through `applyChange`. A fade to silence is left as it is. */
-export function glideThrough(
+export function applyWithTransition(
   context: ControllerContext,
   durationMs: number,
   applyChange: () => void,
+  delayMs = 0,
 ): void {
   const { player } = context.stores;
-  const transition = createTransition(context, durationMs);
+  const transition = createTransition(context, durationMs, delayMs);
   applyChange();
   if (player.getState().status === 'playing') player.setState({ transition });
 }

@@ -6,6 +6,7 @@ import {
   launchPhone,
   lockScreen,
   recordLevels,
+  returnAfter,
   selectScene,
   selectSounds,
   startPlaying,
@@ -106,6 +107,12 @@ describe('interruptions', () => {
   test('playback stays paused when the system forbids the resume', async () => {
     const phone = await startCall();
     await endCall(phone, false);
+    expect(getStatus(phone)).toBe('paused');
+  });
+
+  test('an interruption that never ends becomes a pause', async () => {
+    const phone = await startCall();
+    await returnAfter(phone, 2 * HOUR_MS);
     expect(getStatus(phone)).toBe('paused');
   });
 

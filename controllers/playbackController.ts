@@ -7,6 +7,7 @@ import { PAUSE_FADE_MS, PLAY_FADE_MS } from '@/domain/gain';
 import { clamp } from '@/domain/math';
 import type { Selection } from '@/domain/mix';
 import { hasPreviewEnded, type Preview } from '@/domain/preview';
+import { HOUR_MS } from '@/domain/time';
 import type { AudioEvent } from '@/services/audio';
 import type { PlayerState } from '@/stores/playerStore';
 import { selectIsLocked } from '@/stores/selectors';
@@ -19,6 +20,9 @@ const RETURN_DELAY_MS = 300;
 const RETURN_FADE_MS = 1500;
 /** No transition is longer, so one that ends later was made before the clock was set back. */
 const MAXIMUM_TRANSITION_MS = 10_000;
+
+/** The system never reports the end of some interruptions, such as another app's playback. */
+const INTERRUPTION_TIMEOUT_MS = 2 * HOUR_MS;
 
 /** Every command is idempotent. */
 export interface PlaybackController extends TimeDriven {
@@ -45,6 +49,7 @@ export function createPlaybackController(context: ControllerContext): PlaybackCo
   const { services, stores, notices } = context;
   const { player, session } = stores;
   const emitter = createNanoEvents<{ previewEnd: () => void }>();
+  let interruptedAtMs = 0;
 
   function startPlayback(preview: Preview | null): void {
     const { status, preview: currentPreview } = player.getState();
@@ -61,7 +66,7 @@ export function createPlaybackController(context: ControllerContext): PlaybackCo
       return startPlayback(null);
     }
     const { status, preview } = player.getState();
-    const wasPlaying = preview?.wasPlaying ?? status !== 'paused';
+    const wasPlaying = preview?.wasPlaying ?? status === 'playing';
     startPlayback({ layers, sourceId, wasPlaying, startedAtMs: services.clock.getNowMs() });
   }
 
@@ -71,10 +76,14 @@ export function createPlaybackController(context: ControllerContext): PlaybackCo
     else startPlayback(preview);
   }
 
-  function playUnlocked(): void {
+  /** Whether the session is playing, or will resume by itself after a call or a preview. */
+  function isSessionRunning(): boolean {
     const { status, preview } = player.getState();
-    const isSessionRunning = preview?.wasPlaying ?? status !== 'paused';
-    if (!isSessionRunning) reduceSessionToFreeLayers();
+    return preview?.wasPlaying ?? status !== 'paused';
+  }
+
+  function playUnlocked(): void {
+    if (!isSessionRunning()) reduceSessionToFreeLayers();
     startPlayback(null);
   }
 
@@ -97,7 +106,7 @@ export function createPlaybackController(context: ControllerContext): PlaybackCo
     player.setState({ preview: null, transition });
   }
 
-  function muteAtOnce(change: Partial<PlayerState>): void {
+  function muteImmediately(change: Partial<PlayerState>): void {
     player.setState({ ...change, transition: null });
   }
 
@@ -109,31 +118,34 @@ export function createPlaybackController(context: ControllerContext): PlaybackCo
       case 'remotePause':
         return pause();
       case 'interruptionBegan':
-        return muteAtOnce({ status: status === 'paused' ? 'paused' : 'interrupted' });
+        interruptedAtMs = services.clock.getNowMs();
+        return muteImmediately({ status: status === 'paused' ? 'paused' : 'interrupted' });
       case 'interruptionEnded':
         if (status !== 'interrupted') return;
         return event.shouldResume ? play() : pause();
       case 'outputDisconnected':
         if (status !== 'paused') notices.showNotice('outputDisconnected');
-        return muteAtOnce({ status: 'paused', preview: null });
+        return muteImmediately({ status: 'paused', preview: null });
     }
   }
 
   /** Keeps a preview that has become unlocked, and removes Pro layers once access has ended. */
   function enforceEntitlement(): void {
-    const { status, preview } = player.getState();
+    const { preview } = player.getState();
     if (preview !== null && !selectIsLocked(stores, preview)) {
       session.setState({ layers: preview.layers, sourceId: preview.sourceId });
       player.setState({ preview: null, transition: createTransition(context, PLAY_FADE_MS) });
     }
-    const isSessionRunning = preview?.wasPlaying ?? status !== 'paused';
-    if (isSessionRunning && !hasRunningAccess(stores.entitlement.getState())) {
+    if (isSessionRunning() && !hasRunningAccess(stores.entitlement.getState())) {
       reduceSessionToFreeLayers();
     }
   }
 
   function advanceTime(nowMs: number): void {
-    const { preview, transition } = player.getState();
+    const { status, preview, transition } = player.getState();
+    if (status === 'interrupted' && nowMs - interruptedAtMs >= INTERRUPTION_TIMEOUT_MS) {
+      return muteImmediately({ status: 'paused', preview: null });
+    }
     if (transition !== null) {
       const remainingMs = transition.endMs - nowMs;
       if (remainingMs <= 0 || remainingMs > MAXIMUM_TRANSITION_MS) {

@@ -31,6 +31,6 @@ export function runCommand(
     case 'stop':
       playback.pause();
       timer.cancelTimer();
-      if (stores.wake.getState().ringingSinceMs !== null) wake.stopAlarm();
+      wake.stopAlarm();
   }
 }

@@ -14,6 +14,8 @@ export interface SettingsController {
   setHaptics(isEnabled: boolean): void;
   /** Does nothing while haptics are off. */
   playHaptic(effect: HapticEffect): void;
+  /** Applies a new time zone. */
+  restartApp(): void;
 }
 
 export function createSettingsController({
@@ -45,6 +47,12 @@ export function createSettingsController({
     },
 
     setHaptics: (haptics) => settings.setState({ haptics }),
+
+    restartApp() {
+      services.lifecycle
+        .restartApp()
+        .catch((cause: unknown) => log.logError('Lifecycle.restartApp failed', cause));
+    },
 
     playHaptic(effect) {
       if (!settings.getState().haptics) return;

@@ -76,6 +76,14 @@ describe('unreadable data', () => {
 });
 
 describe('writes', () => {
+  test('a key that failed to load is never written', async () => {
+    const phone = await launchWithItem('mixes', 'kept', { simulation: { unreadableKey: 'mixes' } });
+    phone.controllers.library.saveMix('New');
+    await phone.run(11 * SECOND_MS);
+    expect(phone.storedItems.get('mixes')).toBe('kept');
+    expect(getNotices(phone)).toEqual(['loadFailed', 'saveFailed']);
+  });
+
   test('a slider drag writes once a second, and its last value is stored', async () => {
     const phone = await launchPhone();
     const setItem = jest.spyOn(phone.storage, 'setItem');

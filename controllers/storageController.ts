@@ -30,6 +30,7 @@ export async function createStorageController(
     clock,
     onFailure(failure, key, cause) {
       log.logError(`${failure} for storage key "${key}"`, cause);
+      if (failure === 'loadFailed') stores.device.setState({ hasLoadFailure: true });
       const hasOwnNotice = failure === 'dataUnreadable' && key === NURSERY_FORMAT.key;
       if (!hasOwnNotice) notices.showNotice(failure);
     },

@@ -6,6 +6,7 @@ import {
   lockScreen,
   parseLocalTime,
   recordLevels,
+  selectScene,
 } from '@/controllers/testing/testPhone';
 import { HOUR_MS, MINUTE_MS, SECOND_MS } from '@/domain/time';
 
@@ -76,6 +77,14 @@ test.each([FADE_OUT, FLOOR])(
     expect(getOutputLevel(phone)).toBeCloseTo(0.5);
   },
 );
+
+test('the deadline runs through a change of scene', async () => {
+  const phone = await startLockedTimer(FADE_OUT);
+  await phone.run(14 * MINUTE_MS);
+  phone.controllers.playback.playSelection(selectScene('steadyRain'));
+  await phone.run(MINUTE_MS);
+  expect(getStatus(phone)).toBe('paused');
+});
 
 test('the deadline runs through a pause', async () => {
   const phone = await startLockedTimer(FADE_OUT);

@@ -7,7 +7,7 @@ import {
 } from '@/domain/timer';
 
 import type { ControllerContext, TimeDriven } from './context';
-import { glideThrough } from './gainTransition';
+import { applyWithTransition } from './gainTransition';
 import type { PlaybackController } from './playbackController';
 
 const RESTORE_DURATION_MS = 5000;
@@ -40,13 +40,13 @@ export function createTimerController(
   return {
     startTimer(settings) {
       const started = startTimer(timer.getState(), settings, context.services.clock.getNowMs());
-      glideThrough(context, RESTORE_DURATION_MS, () => timer.setState(started));
+      applyWithTransition(context, RESTORE_DURATION_MS, () => timer.setState(started));
       playback.playUnlocked();
     },
 
     cancelTimer() {
       if (timer.getState().status === 'idle') return;
-      glideThrough(context, RESTORE_DURATION_MS, resetTimer);
+      applyWithTransition(context, RESTORE_DURATION_MS, resetTimer);
     },
 
     advanceTime(nowMs) {

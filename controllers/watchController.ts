@@ -3,7 +3,7 @@ import { advanceWindDown, applyReading, IDLE_WIND_DOWN } from '@/domain/watch';
 import { selectIsUnlocked } from '@/stores/selectors';
 
 import type { ControllerContext, TimeDriven } from './context';
-import { glideThrough } from './gainTransition';
+import { applyWithTransition } from './gainTransition';
 import { observeStores } from './observeStores';
 
 const RESTORE_DURATION_MS = 5000;
@@ -28,7 +28,9 @@ export function createWatchController(context: ControllerContext): WatchControll
 
   function resetWhenInactive(): void {
     if (watch.getState().windDown === IDLE_WIND_DOWN || isActive()) return;
-    glideThrough(context, RESTORE_DURATION_MS, () => watch.setState({ windDown: IDLE_WIND_DOWN }));
+    applyWithTransition(context, RESTORE_DURATION_MS, () =>
+      watch.setState({ windDown: IDLE_WIND_DOWN }),
+    );
   }
 
   services.watch.subscribe((reading) => {

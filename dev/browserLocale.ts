@@ -8,11 +8,14 @@ export function createBrowserLocale(): DeviceLocale {
   return {
     getPreferences() {
       const locale: LocaleWithWeekInfo = new Intl.Locale(navigator.language);
-      const { hour12 } = new Intl.DateTimeFormat(locale, { hour: 'numeric' }).resolvedOptions();
+      const { hour12, timeZone } = new Intl.DateTimeFormat(locale, {
+        hour: 'numeric',
+      }).resolvedOptions();
       return {
         languageTags: [...navigator.languages],
         uses24HourClock: !hour12,
         firstWeekday: (locale.getWeekInfo?.().firstDay ?? 1) % 7,
+        timeZone,
       };
     },
   };

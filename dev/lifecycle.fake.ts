@@ -11,6 +11,7 @@ export function createFakeLifecycle(): FakeLifecycle {
   let isForeground = true;
   return {
     subscribe,
+    restartApp: async () => location.reload(),
     isForeground: () => isForeground,
     setForeground(newValue) {
       if (newValue === isForeground) return;

@@ -2,7 +2,6 @@ import { createRuntime, type Runtime } from '@/controllers/createRuntime';
 import type { Mixer } from '@/dsp/createMixer';
 import { BLOCK_DURATION_MS } from '@/dsp/format';
 import type { BlockId } from '@/services/audio';
-import type { LocalePreferences } from '@/services/deviceLocale';
 
 import { createFakeAudio, type FakeAudio } from './audio.fake';
 import { createFakeClock, type FakeClock } from './clock.fake';
@@ -17,7 +16,6 @@ export interface SimulatedPhoneOptions {
   createMixer?: () => Mixer;
   simulation?: Partial<SimulationState>;
   storedItems?: Map<string, string>;
-  locale?: Partial<LocalePreferences>;
 }
 
 /** The real runtime on stand-ins, in simulated time. For tests and the soak test. */
@@ -59,7 +57,12 @@ export async function launchSimulatedPhone(
       ...standIns,
       audio,
       clock,
-      deviceLocale: { getPreferences: () => ({ ...locale, ...options.locale }) },
+      deviceLocale: {
+        getPreferences: () => ({
+          ...locale,
+          timeZone: new Intl.DateTimeFormat().resolvedOptions().timeZone,
+        }),
+      },
       log: { logError: (message, cause) => loggedErrors.push(`${message}: ${String(cause)}`) },
     },
     options.createMixer,

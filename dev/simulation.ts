@@ -17,6 +17,8 @@ export interface SimulationState {
   micPermission: MicPermission;
   watchPairing: WatchPairing;
   isStorageFailing: boolean;
+  /** A storage key whose reads fail. */
+  unreadableKey: string | null;
   isIconFailing: boolean;
   isMicFailing: boolean;
 }
@@ -33,6 +35,7 @@ export function createSimulation(overrides: Partial<SimulationState> = {}): Simu
     micPermission: 'undetermined',
     watchPairing: 'none',
     isStorageFailing: false,
+    unreadableKey: null,
     isIconFailing: false,
     isMicFailing: false,
     ...overrides,

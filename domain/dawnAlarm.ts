@@ -42,7 +42,7 @@ export function armAlarm(alarm: DawnAlarm, nowMs: number): DawnAlarm {
 }
 
 /** True when the clock was set back past the day that last rang, which would skip mornings. */
-function isArmedTooLate({ pendingDate }: DawnAlarm, nowMs: number): boolean {
+function isPendingDateInvalid({ pendingDate }: DawnAlarm, nowMs: number): boolean {
   return pendingDate !== null && differenceInCalendarDays(parseISO(pendingDate), nowMs) > 1;
 }
 
@@ -75,7 +75,9 @@ export function advanceAlarm(
   accessEndMs: number,
   nowMs: number,
 ): { alarm: DawnAlarm; dueMs: number | null } {
-  let alarm = isArmedTooLate(previousAlarm, nowMs) ? armAlarm(previousAlarm, nowMs) : previousAlarm;
+  let alarm = isPendingDateInvalid(previousAlarm, nowMs)
+    ? armAlarm(previousAlarm, nowMs)
+    : previousAlarm;
   let dueMs: number | null = null;
   if (alarm.snoozedUntil !== null && Date.parse(alarm.snoozedUntil) <= nowMs) {
     dueMs = Date.parse(alarm.snoozedUntil);

@@ -4,6 +4,8 @@ export interface LocalePreferences {
   uses24HourClock: boolean;
   /** 0 is Sunday. */
   firstWeekday: number;
+  /** The IANA name of the device's present time zone. */
+  timeZone: string | null;
 }
 
 export interface DeviceLocale {

@@ -15,6 +15,7 @@ export type Notice =
   | 'displayFailed'
   | 'iconFailed'
   | 'settingsFailed'
+  | 'timeZoneChanged'
   | 'micRevoked';
 
 export interface NoticeState {

@@ -53,3 +53,7 @@ export function selectLanguage({ settings, device }: Stores): Language {
 export function selectNextWakeMs({ dawn, entitlement }: Stores): number | null {
   return getNextWakeMs(dawn.getState(), getAccessEndMs(entitlement.getState()));
 }
+
+export function selectDawnTargetGain({ dawn, nursery }: Stores): number {
+  return Math.min(dawn.getState().targetVolume, nursery.getState().volumeCap);
+}

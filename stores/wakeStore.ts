@@ -5,12 +5,12 @@ import type { AlarmPermission } from '@/services/notifications';
 /** What Dawn is doing now. Its settings are in the Dawn store. */
 export interface WakeState {
   permission: AlarmPermission;
-  /** While set, it replaces the master volume and its multipliers. */
+  /** Replaces the master volume and its multipliers: the rise, or a constant during a test. */
   rise: Ramp | null;
   birdsong: BirdsongMode;
   /** The wake screen shows while this is set. */
   ringingSinceMs: number | null;
-  test: { endsAtMs: number; wasPlaying: boolean } | null;
+  alarmTest: { endsAtMs: number; wasPlaying: boolean } | null;
 }
 
 export const INITIAL_WAKE: WakeState = {
@@ -18,5 +18,5 @@ export const INITIAL_WAKE: WakeState = {
   rise: null,
   birdsong: 'off',
   ringingSinceMs: null,
-  test: null,
+  alarmTest: null,
 };

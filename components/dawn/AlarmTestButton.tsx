@@ -11,7 +11,7 @@ export function AlarmTestButton(): ReactElement {
   const { t } = useTranslation();
   const { wake } = useControllers();
   const isUnlocked = useIsUnlocked();
-  const isTesting = useAppStore('wake', (state) => state.test !== null);
+  const isTesting = useAppStore('wake', (state) => state.alarmTest !== null);
   useFocusEffect(useCallback(() => wake.stopTest, [wake]));
 
   return (

@@ -6,24 +6,25 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { Banner } from '@/components/ui/Banner';
 import { useAppStore, useControllers } from '@/hooks/useRuntime';
+import type { Notice } from '@/stores/noticeStore';
 import { sizes, spacing } from '@/theme';
 
 /** Shows the oldest notice, below the status bar, until the user dismisses it. */
 export function NoticeBanner({ isOverlay = false }: { isOverlay?: boolean }): ReactElement | null {
   const { t } = useTranslation();
   const insets = useSafeAreaInsets();
-  const { notices } = useControllers();
+  const { notices, settings } = useControllers();
   const notice = useAppStore('notice', (state) => state.notices.at(0));
   // Only the top screen shows it, so that it is announced once.
   const isFocused = useIsFocused();
   if (notice === undefined || !isFocused) return null;
 
-  const reviewAction = {
-    label: t('settings.reviewNursery'),
-    onPress() {
-      notices.dismissNotice(notice);
-      router.navigate('/nursery');
+  const actions: Partial<Record<Notice, { label: string; onPress(): void }>> = {
+    nurseryUnreadable: {
+      label: t('settings.reviewNursery'),
+      onPress: () => router.navigate('/nursery'),
     },
+    timeZoneChanged: { label: t('settings.restartApp'), onPress: settings.restartApp },
   };
   return (
     <ScrollView
@@ -33,7 +34,7 @@ export function NoticeBanner({ isOverlay = false }: { isOverlay?: boolean }): Re
       <Banner
         message={t(`notices.${notice}`)}
         tone={notice === 'outputDisconnected' ? 'info' : 'warning'}
-        action={notice === 'nurseryUnreadable' ? reviewAction : undefined}
+        action={actions[notice]}
         onDismiss={() => notices.dismissNotice(notice)}
       />
     </ScrollView>

@@ -1,6 +1,7 @@
 import {
   getNotices,
   launchPhone,
+  launchProPhone,
   lockScreen,
   returnAfter,
   startPlaying,
@@ -66,6 +67,21 @@ describe('scheduling', () => {
     expect(getNotices(phone)).toEqual(['alarmFailed']);
   });
 
+  test('a scheduling failure is retried', async () => {
+    const phone = await launchWithDawn();
+    jest.spyOn(phone.notifications, 'replaceAlarms').mockRejectedValueOnce(new Error('Fault'));
+    phone.controllers.dawn.updateAlarm({ time: '08:00' });
+    await phone.run(MINUTE_MS);
+    expect(listRingTimes(phone)[0]).toBe('2027-01-12T13:00:00.000Z');
+  });
+
+  test('settings that fail to load leave the scheduled alarms in place', async () => {
+    const phone = await launchProPhone({ simulation: { unreadableKey: 'dawn' } });
+    const replaceAlarms = jest.spyOn(phone.notifications, 'replaceAlarms');
+    await returnAfter(phone, SECOND_MS);
+    expect(replaceAlarms).not.toHaveBeenCalled();
+  });
+
   test('a denied permission clears on return once it is granted', async () => {
     const phone = await launchWithDawn({ simulation: { promptAnswer: 'deny' } });
     expect(phone.stores.wake.getState().permission).toBe('notificationsDenied');
@@ -103,6 +119,13 @@ describe('clock changes', () => {
     environment.TZ = 'America/Los_Angeles';
     await returnAfter(phone, SECOND_MS);
     expect(listRingTimes(phone)[0]).toBe('2027-01-12T15:00:00.000Z');
+  });
+
+  test('a new time zone asks for a restart', async () => {
+    const phone = await launchWithDawn();
+    environment.TZ = 'America/Los_Angeles';
+    await returnAfter(phone, SECOND_MS);
+    expect(getNotices(phone)).toEqual(['timeZoneChanged']);
   });
 
   test('a clock set back by days does not skip the coming mornings', async () => {

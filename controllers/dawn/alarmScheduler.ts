@@ -12,10 +12,16 @@ const ALARM_ID_PREFIX = 'dawn';
 const MAXIMUM_ALARM_COUNT = 56;
 /** Short, because no alarm rings if the process dies after the withdrawal. */
 const WITHDRAWAL_LEAD_MS = 20 * SECOND_MS;
+const RETRY_INTERVAL_MS = 30 * SECOND_MS;
 
 export interface AlarmScheduler extends TimeDriven {
   /** Schedules again even if nothing has changed. Call on launch and on return to the foreground. */
   rescheduleAlarms(): void;
+}
+
+/** The time at which the alarm with this id was due. */
+export function getAlarmTimeMs(alarmId: string): number {
+  return Number.parseInt(alarmId.slice(ALARM_ID_PREFIX.length + 1), 10);
 }
 
 export function getAlarmLabels({ i18n }: ControllerContext): AlarmLabels {
@@ -37,6 +43,7 @@ export function createAlarmScheduler(context: ControllerContext): AlarmScheduler
   let checkedWakeMs: number | null = null;
   /** The wake time whose rise is known to play on the speaker. */
   let audibleWakeMs: number | null = null;
+  let retryAtMs = Infinity;
 
   function getRisingWakeMs(): number | null {
     const { rise, ringingSinceMs } = wake.getState();
@@ -72,13 +79,15 @@ export function createAlarmScheduler(context: ControllerContext): AlarmScheduler
     if (wake.getState().ringingSinceMs !== null) return;
     const nowMs = services.clock.getNowMs();
     const alarms = listAlarms().filter(({ ringsAtMs }) => ringsAtMs > nowMs);
+    // Settings that did not load look like no alarm. Those already scheduled are the better guess.
+    if (alarms.length === 0 && stores.device.getState().hasLoadFailure) return;
     await services.notifications.replaceAlarms(alarms, getAlarmLabels(context));
     notices.dismissNotice('alarmFailed');
     const notificationId = alarms.length > 0 ? ALARM_ID_PREFIX : null;
     if (notificationId !== dawn.getState().notificationId) dawn.setState({ notificationId });
   }
 
-  /** Everything that the alarms depend on. It is much cheaper to compute than they are. */
+  /** Everything that the alarms depend on. Comparing this is much cheaper than listing them. */
   function getAlarmInputs(): unknown {
     const { enabled, time, days, pendingDate, snoozedUntil } = dawn.getState();
     return {
@@ -94,7 +103,10 @@ export function createAlarmScheduler(context: ControllerContext): AlarmScheduler
   const { synchronize, forceSynchronize } = createSynchronizer(
     getAlarmInputs,
     applyAlarms,
-    (cause) => notices.reportFailure('alarmFailed', cause),
+    (cause) => {
+      retryAtMs = services.clock.getNowMs() + RETRY_INTERVAL_MS;
+      notices.reportFailure('alarmFailed', cause);
+    },
   );
   observeStores(stores, ['dawn', 'wake', 'player', 'entitlement'], synchronize);
   i18n.on('languageChanged', synchronize);
@@ -109,6 +121,11 @@ export function createAlarmScheduler(context: ControllerContext): AlarmScheduler
     rescheduleAlarms: forceSynchronize,
 
     advanceTime(nowMs) {
+      if (nowMs >= retryAtMs) {
+        retryAtMs = Infinity;
+        forceSynchronize();
+      }
+
       const wakeMs = getRisingWakeMs();
       if (wakeMs === null || wakeMs === checkedWakeMs || wakeMs - nowMs > WITHDRAWAL_LEAD_MS)
         return;

@@ -80,6 +80,14 @@ test('birdsong joins a mix whose layers are turned down to silence', async () =>
   expect(getRenderedSoundIds()).toContain('birdsong');
 });
 
+test('birdsong joins a rise that a lowered cap has stopped', async () => {
+  const phone = await startLockedNight();
+  await phone.run(20 * MINUTE_MS);
+  phone.controllers.nursery.setVolumeCap(0.2);
+  await phone.run(11 * MINUTE_MS);
+  expect(getRenderedSoundIds()).toContain('birdsong');
+});
+
 test('moving the volume slider ends the rise', async () => {
   const phone = await startLockedNight();
   await phone.run(20 * MINUTE_MS);

@@ -1,20 +1,20 @@
 import type { ControllerContext, TimeDriven } from '@/controllers/context';
-import { glideThrough } from '@/controllers/gainTransition';
+import { applyWithTransition } from '@/controllers/gainTransition';
 import { createRise } from '@/domain/dawnRise';
 import { createConstantRamp } from '@/domain/ramp';
 import { MINUTE_MS } from '@/domain/time';
 import { cancelTimer } from '@/domain/timer';
-import { selectNextWakeMs, selectOutputGain } from '@/stores/selectors';
+import { selectDawnTargetGain, selectNextWakeMs, selectOutputGain } from '@/stores/selectors';
 
-const HANDOVER_DURATION_MS = 1000;
+const TRANSITION_DURATION_MS = 1000;
 
 export interface RiseController extends TimeDriven {
   /** Rises from the present gain, or from `fromGain`, to Dawn's target at `endMs`. Ends the timer. */
   startRise(endMs: number, fromGain?: number): void;
-  /** Glides to `gain` and stays there, in place of the master volume. */
-  holdGain(gain: number): void;
+  /** After `delayMs`, glides to Dawn's target and stays there, in place of the master volume. */
+  holdTarget(delayMs: number): void;
   /** Glides back to the master volume. */
-  endRise(): void;
+  endRise(durationMs: number): void;
 }
 
 /** Raises sound that is playing during the minutes before the wake time. */
@@ -29,19 +29,19 @@ export function createRiseController(context: ControllerContext): RiseController
     const { transition } = player.getState();
     // During a fade-in, the rise starts from the level that the fade is heading for.
     const currentGain = selectOutputGain(stores, Math.max(nowMs, transition?.endMs ?? nowMs));
-    const targetGain = Math.min(dawn.getState().targetVolume, stores.nursery.getState().volumeCap);
+    const targetGain = selectDawnTargetGain(stores);
     wake.setState({ rise: createRise(fromGain ?? currentGain, targetGain, nowMs, endMs) });
     if (timer.getState().status !== 'idle') timer.setState(cancelTimer(timer.getState()));
   }
 
-  function holdGain(gain: number): void {
-    const rise = createConstantRamp(gain);
-    glideThrough(context, HANDOVER_DURATION_MS, () => wake.setState({ rise }));
+  function holdTarget(delayMs = 0): void {
+    const rise = createConstantRamp(selectDawnTargetGain(stores));
+    applyWithTransition(context, TRANSITION_DURATION_MS, () => wake.setState({ rise }), delayMs);
   }
 
-  function endRise(): void {
+  function endRise(durationMs = TRANSITION_DURATION_MS): void {
     if (wake.getState().rise === null) return;
-    glideThrough(context, HANDOVER_DURATION_MS, () => wake.setState({ rise: null }));
+    applyWithTransition(context, durationMs, () => wake.setState({ rise: null }));
   }
 
   /** The wake time whose rise window contains `nowMs`, else null. */
@@ -66,17 +66,24 @@ export function createRiseController(context: ControllerContext): RiseController
   player.subscribe(({ status }, previous) => {
     if (status === 'paused' && previous.status !== 'paused') endRise();
   });
+  function retargetRise(): void {
+    const { rise, alarmTest } = wake.getState();
+    if (rise === null) return;
+    if (alarmTest === null) startRise(rise.endMs);
+    else holdTarget();
+  }
+
   dawn.subscribe(({ targetVolume }, previous) => {
-    const { rise, test } = wake.getState();
-    if (rise === null || targetVolume === previous.targetVolume) return;
-    if (test === null) startRise(rise.endMs);
-    else holdGain(targetVolume);
+    if (targetVolume !== previous.targetVolume) retargetRise();
+  });
+  stores.nursery.subscribe(({ volumeCap }, previous) => {
+    if (volumeCap !== previous.volumeCap) retargetRise();
   });
 
   return {
     startRise,
     endRise,
-    holdGain,
+    holdTarget,
 
     advanceTime(nowMs) {
       const { rise, birdsong, ringingSinceMs } = wake.getState();

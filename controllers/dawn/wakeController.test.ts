@@ -1,6 +1,10 @@
 import {
   getOutputLevel,
   getRenderedSoundIds,
+  getStatus,
+  launchPhone,
+  recordLevels,
+  returnAfter,
   lockScreen,
   parseLocalTime,
   startPlaying,
@@ -113,6 +117,58 @@ describe('ringing', () => {
     );
   });
 
+  test('a tap on the notification rings on in the app', async () => {
+    const phone = await launchWithDawn({ time: '2027-01-12T06:59' });
+    const [{ id: alarmId }] = phone.notifications.pendingAlarms;
+    const relaunched = await phone.relaunch(20 * MINUTE_MS);
+    relaunched.notifications.emit({ type: 'opened', alarmId });
+    await relaunched.run(2000);
+    expect(isRinging(relaunched)).toBe(true);
+    expect(getRenderedSoundIds()).toEqual(['birdsong']);
+  });
+
+  test('a tap on a notification that is hours old starts no sound', async () => {
+    const phone = await launchWithDawn();
+    const [{ id: alarmId }] = phone.notifications.pendingAlarms;
+    const relaunched = await phone.relaunch(12 * HOUR_MS);
+    relaunched.notifications.emit({ type: 'opened', alarmId });
+    expect(getStatus(relaunched)).toBe('paused');
+  });
+
+  test('Stop on the notification of a paused app takes no audio focus', async () => {
+    const phone = await launchWithDawn({ time: '2027-01-12T06:59' });
+    const start = jest.spyOn(phone.audio, 'start');
+    lockScreen(phone);
+    await phone.run(70 * SECOND_MS);
+    phone.notifications.emit({ type: 'stop', alarmId: 'dawn' });
+    expect(start).not.toHaveBeenCalled();
+  });
+
+  test('sound that the user restarts outlasts the ringing', async () => {
+    const phone = await startRinging();
+    phone.audio.emit({ type: 'remotePause' });
+    phone.audio.emit({ type: 'remotePlay' });
+    await phone.run(16 * MINUTE_MS);
+    expect(getStatus(phone)).toBe('playing');
+  });
+
+  test('the stop command cancels a snooze', async () => {
+    const phone = await startRinging({ alarm: { days: [] } });
+    phone.controllers.wake.snoozeAlarm();
+    phone.controllers.runCommand({ name: 'stop' });
+    await phone.settle();
+    expect(phone.notifications.pendingAlarms).toEqual([]);
+  });
+
+  test('it rings on the morning after the trial has ended', async () => {
+    const phone = await launchPhone();
+    phone.controllers.entitlement.startTrial();
+    phone.controllers.dawn.updateAlarm({ enabled: true, time: '07:00' });
+    await returnAfter(phone, 7 * DAY_MS + 9 * HOUR_MS - MINUTE_MS);
+    await phone.run(MINUTE_MS + 2 * SECOND_MS);
+    expect(getOutputLevel(phone)).toBeGreaterThan(0.2);
+  });
+
   test('an alarm with no days switches off once it has rung', async () => {
     const phone = await startRinging({ alarm: { days: [] } });
     expect(isRinging(phone)).toBe(true);
@@ -135,6 +191,12 @@ describe('alarm test', () => {
     await phone.run(2000);
     expect(getRenderedSoundIds()).toEqual(['birdsong']);
     expect(getOutputLevel(phone)).toBeCloseTo(0.8);
+  });
+
+  test('it does not raise a playing mix before that has faded out', async () => {
+    const phone = await startPlaying(await launchWithDawn());
+    phone.controllers.wake.startTest();
+    expect(Math.max(...(await recordLevels(phone, 1500)))).toBeCloseTo(0.1);
   });
 
   test('it ends by itself', async () => {

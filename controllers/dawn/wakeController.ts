@@ -3,9 +3,11 @@ import type { PlaybackController } from '@/controllers/playbackController';
 import { advanceAlarm, RING_DURATION_MS, SNOOZE_DURATION_MS } from '@/domain/dawnAlarm';
 import { isRiseNoticeable } from '@/domain/dawnRise';
 import { getAccessEndMs } from '@/domain/entitlement';
-import { MINUTE_MS, SECOND_MS } from '@/domain/time';
+import { HOUR_MS, MINUTE_MS, SECOND_MS } from '@/domain/time';
 import type { AlarmEvent } from '@/services/notifications';
+import { selectDawnTargetGain } from '@/stores/selectors';
 
+import { getAlarmTimeMs } from './alarmScheduler';
 import type { RiseController } from './riseController';
 
 /** An alarm noticed later than this has rung as a notification, so no sound is started. */
@@ -14,6 +16,11 @@ const BIRDSONG_RISE_MS = 30 * SECOND_MS;
 /** Birdsong that starts from silence starts at this fraction of the target volume. */
 const BIRDSONG_START_FRACTION = 0.3;
 const TEST_DURATION_MS = 20 * SECOND_MS;
+/** A test raises the gain only after the mix has faded out, and lowers it before the mix returns. */
+const MIX_FADE_OUT_MS = 1700;
+const TEST_END_TRANSITION_MS = 300;
+/** Long enough for several snoozes. An older notification only opens the app. */
+const OPENED_ALARM_LIFETIME_MS = HOUR_MS;
 
 export interface WakeController extends TimeDriven {
   /** Ends the ringing, any snooze, and playback. */
@@ -35,8 +42,11 @@ export function createWakeController(
   /** A launch never starts sound by itself. */
   const launchedAtMs = services.clock.getNowMs();
 
-  function getTargetGain(): number {
-    return Math.min(dawn.getState().targetVolume, stores.nursery.getState().volumeCap);
+  function startBirdsong(nowMs: number): void {
+    const startGain = selectDawnTargetGain(stores) * BIRDSONG_START_FRACTION;
+    rise.startRise(nowMs + BIRDSONG_RISE_MS, startGain);
+    wake.setState({ birdsong: 'alone' });
+    playback.playAlarm();
   }
 
   function startRinging(dueMs: number, nowMs: number): void {
@@ -44,17 +54,24 @@ export function createWakeController(
     playback.stopPreview();
     wake.setState({ ringingSinceMs: dueMs });
 
-    const completedRise = wake.getState().rise;
-    if (player.getState().status !== 'paused') {
-      const { layers } = stores.session.getState();
-      if (completedRise !== null && isRiseNoticeable(completedRise, layers)) return;
-      rise.startRise(nowMs + BIRDSONG_RISE_MS);
-      wake.setState({ birdsong: 'overMix' });
-    } else if (dueMs > launchedAtMs && nowMs - dueMs < LIVE_SOUND_DEADLINE_MS) {
-      rise.startRise(nowMs + BIRDSONG_RISE_MS, getTargetGain() * BIRDSONG_START_FRACTION);
-      wake.setState({ birdsong: 'alone' });
-      playback.playAlarm();
+    if (player.getState().status === 'paused') {
+      const isOnTime = dueMs > launchedAtMs && nowMs - dueMs < LIVE_SOUND_DEADLINE_MS;
+      if (isOnTime && stores.device.getState().isForeground) startBirdsong(nowMs);
+      return;
     }
+    const completedRise = wake.getState().rise;
+    const { layers } = stores.session.getState();
+    if (completedRise !== null && isRiseNoticeable(completedRise, layers)) return;
+    rise.startRise(nowMs + BIRDSONG_RISE_MS);
+    wake.setState({ birdsong: 'overMix' });
+  }
+
+  /** A tap on the notification silences it, so the app rings on until Stop or Snooze. */
+  function takeOverRinging(alarmId: string): void {
+    const nowMs = services.clock.getNowMs();
+    if (nowMs - getAlarmTimeMs(alarmId) > OPENED_ALARM_LIFETIME_MS) return;
+    if (wake.getState().ringingSinceMs === null) startRinging(nowMs, nowMs);
+    if (player.getState().status === 'paused') startBirdsong(nowMs);
   }
 
   function endRinging(snoozedUntil: string | null): void {
@@ -77,27 +94,27 @@ export function createWakeController(
   }
 
   function startTest(): void {
-    const { test, ringingSinceMs } = wake.getState();
-    if (test !== null || ringingSinceMs !== null) return;
+    const { alarmTest, ringingSinceMs } = wake.getState();
+    if (alarmTest !== null || ringingSinceMs !== null) return;
     playback.stopPreview();
     const endsAtMs = services.clock.getNowMs() + TEST_DURATION_MS;
     const wasPlaying = player.getState().status === 'playing';
-    rise.holdGain(getTargetGain());
-    wake.setState({ birdsong: 'alone', test: { endsAtMs, wasPlaying } });
+    rise.holdTarget(wasPlaying ? MIX_FADE_OUT_MS : 0);
+    wake.setState({ birdsong: 'alone', alarmTest: { endsAtMs, wasPlaying } });
     playback.playAlarm();
   }
 
   function stopTest(): void {
-    const { test } = wake.getState();
-    if (test === null) return;
-    if (!test.wasPlaying) return playback.pause();
-    wake.setState({ birdsong: 'off', test: null });
-    rise.endRise();
+    const { alarmTest } = wake.getState();
+    if (alarmTest === null) return;
+    if (!alarmTest.wasPlaying) return playback.pause();
+    rise.endRise(TEST_END_TRANSITION_MS);
+    wake.setState({ birdsong: 'off', alarmTest: null });
   }
 
   player.subscribe(({ status }, previous) => {
     const hasPaused = status === 'paused' && previous.status !== 'paused';
-    if (hasPaused) wake.setState({ birdsong: 'off', test: null });
+    if (hasPaused) wake.setState({ birdsong: 'off', alarmTest: null });
   });
 
   return {
@@ -106,7 +123,8 @@ export function createWakeController(
     startTest,
     stopTest,
 
-    handleAlarmEvent({ type }) {
+    handleAlarmEvent({ type, alarmId }) {
+      if (type === 'opened') takeOverRinging(alarmId);
       if (type === 'stop') stopAlarm();
       if (type === 'snooze') snoozeAlarm();
     },
@@ -117,12 +135,13 @@ export function createWakeController(
       if (dueMs !== null && nowMs - dueMs < RING_DURATION_MS) startRinging(dueMs, nowMs);
       dawn.setState(alarm);
 
-      const { ringingSinceMs, test } = wake.getState();
+      const { ringingSinceMs, alarmTest } = wake.getState();
       if (ringingSinceMs !== null && Math.abs(nowMs - ringingSinceMs) >= RING_DURATION_MS) {
         wake.setState({ ringingSinceMs: null });
-        playback.pause();
+        // Without a rise, what plays is no longer the alarm: the user has restarted or adjusted it.
+        if (wake.getState().rise !== null) playback.pause();
       }
-      if (test !== null && nowMs >= test.endsAtMs) stopTest();
+      if (alarmTest !== null && nowMs >= alarmTest.endsAtMs) stopTest();
     },
   };
 }

@@ -42,7 +42,7 @@ export interface BlockQueue {
 export function createBlockQueue(initialLayers: Layer[], options: BlockQueueOptions): BlockQueue {
   const { audio, onSoundEvent } = options;
   const queuedBlocks: QueuedBlock[] = [];
-  const spareBlocks: Block[] = [];
+  const blockPool: Block[] = [];
   let layers = initialLayers;
   let mixer = startMixer();
 
@@ -64,7 +64,7 @@ export function createBlockQueue(initialLayers: Layer[], options: BlockQueueOpti
 
   /** New generators replace failed ones without a gap. A second failure goes to the caller. */
   function renderBlock(): Block & { events: SoundEvent[] } {
-    const block = spareBlocks.pop() ?? {
+    const block = blockPool.pop() ?? {
       leftSamples: new Float32Array(BLOCK_FRAME_COUNT),
       rightSamples: new Float32Array(BLOCK_FRAME_COUNT),
     };
@@ -107,13 +107,13 @@ export function createBlockQueue(initialLayers: Layer[], options: BlockQueueOpti
       spliceBlock(removedBlocks[0].rightSamples, block.rightSamples);
       // The generators have moved past the removed blocks, so their events are under way.
       enqueueBlock(block, [...removedBlocks.flatMap(({ events }) => events), ...block.events]);
-      spareBlocks.push(...removedBlocks);
+      blockPool.push(...removedBlocks);
     },
 
     handleBlockEnded(blockId) {
       const endedCount = queuedBlocks.findIndex(({ id }) => id === blockId) + 1;
       if (endedCount === 0) return;
-      spareBlocks.push(...queuedBlocks.splice(0, endedCount));
+      blockPool.push(...queuedBlocks.splice(0, endedCount));
       queuedBlocks[0]?.events.forEach((event) => onSoundEvent(event));
     },
   };

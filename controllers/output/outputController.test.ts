@@ -74,6 +74,26 @@ describe('layer changes', () => {
     expect(Math.max(...edgeSteps)).toBeLessThanOrEqual(Math.max(...steadySamples));
   });
 
+  test('a new mix crossfades over 1.5 s', async () => {
+    const mixer = createConstantMixer();
+    const phone = await startSteadyPlayback({ createMixer: () => mixer });
+    const setLayers = jest.spyOn(mixer, 'setLayers');
+    phone.controllers.playback.playSelection(selectSounds('rain'));
+    expect(setLayers.mock.calls).toEqual([[selectSounds('rain').layers, 1.5]]);
+  });
+
+  test('a preview that has faded out is not heard again as the mix returns', async () => {
+    const phone = await launchPhone({ createMixer: createRealMixer });
+    phone.controllers.mixer.adjustLayer('white', 'volume', 0);
+    phone.controllers.mixer.endAdjustment();
+    await startPlaying(phone);
+    phone.controllers.playback.playSelection(selectSounds('stream'));
+    await phone.run(33_000);
+    let peak = 0;
+    await phone.run(3000, () => (peak = Math.max(peak, ...phone.audio.readOutput())));
+    expect(peak).toBeLessThan(0.001);
+  });
+
   test('a new scene survives a 500 ms stall while its sky is drawn', async () => {
     const phone = await startSteadyPlayback();
     phone.controllers.playback.playSelection(selectScene('steadyRain'));
@@ -166,6 +186,14 @@ describe('faults', () => {
     phone.audio.startFailureCount = 2;
     await startPlaying(phone);
     expect(getOutputLevel(phone)).toBeCloseTo(0.5);
+  });
+
+  test('a start that takes 5 s is not treated as a stall', async () => {
+    const phone = await launchPhone();
+    jest.spyOn(phone.audio, 'start').mockReturnValue(new Promise(() => {}));
+    phone.controllers.playback.play();
+    await phone.run(5000);
+    expect(phone.loggedErrors).toEqual([]);
   });
 
   test('a device that keeps failing shows paused and says why', async () => {

@@ -22,10 +22,12 @@ const SLIDER_GLIDE_SECONDS = 0.1;
 /** Longer than a block, so that each ramp is replaced before it ends. */
 const GAIN_RAMP_MS = 150;
 
-const MAXIMUM_FAILURE_COUNT = 3;
+/** Attempts follow one another at once, since no timer runs while an Android phone is locked. */
+const MAXIMUM_FAILURE_COUNT = 8;
 /** After this many blocks in a row, earlier failures no longer count. */
 const RECOVERED_BLOCK_COUNT = 50;
-const STALLED_CHECK_COUNT = 3;
+/** Progress checks without a block after which the device counts as stalled. */
+const STALLED_CHECK_COUNTS = { starting: 10, running: 3 };
 
 export interface OutputController extends TimeDriven {
   handleBlockEnded(blockId: BlockId): void;
@@ -88,7 +90,9 @@ export function createOutputController(
       queue.setLayers(layers, SLIDER_GLIDE_SECONDS);
       if (queue.getLength() > QUEUE_LENGTHS.mixer) queue.truncate();
     } else {
-      queue.setLayers(layers, CROSSFADE_SECONDS);
+      // Layers that have faded to silence must not be heard again under the new ones.
+      const isSilent = selectOutputGain(stores, clock.getNowMs()) === 0;
+      queue.setLayers(layers, isSilent ? 0 : CROSSFADE_SECONDS);
       queue.truncate();
       queue.fillTo(QUEUE_LENGTHS.afterChange);
     }
@@ -101,7 +105,7 @@ export function createOutputController(
     audio.rampGain(targetGain, rampMs);
   }
 
-  function followStores(): void {
+  function synchronizeOutput(): void {
     const isPlaying = stores.player.getState().status === 'playing';
     if (stream === null) {
       if (isPlaying) openStream(selectAudibleLayers(stores));
@@ -120,14 +124,14 @@ export function createOutputController(
     stream = null;
     failureCount += 1;
     audio.reset().catch((resetCause: unknown) => log.logError('Audio.reset failed', resetCause));
-    if (failureCount < MAXIMUM_FAILURE_COUNT) return runGuarded(followStores);
+    if (failureCount < MAXIMUM_FAILURE_COUNT) return runWithRecovery(synchronizeOutput);
 
     failureCount = 0;
     notices.showNotice('audioFailed');
     stores.player.setState({ status: 'paused', preview: null, transition: null });
   }
 
-  function runGuarded(action: () => void): void {
+  function runWithRecovery(action: () => void): void {
     try {
       action();
     } catch (cause) {
@@ -141,11 +145,11 @@ export function createOutputController(
   }
 
   observeStores(stores, ['player', 'session', 'nursery', 'wake', 'cry'], () =>
-    runGuarded(followStores),
+    runWithRecovery(synchronizeOutput),
   );
 
   return {
-    advanceTime: () => runGuarded(followStores),
+    advanceTime: () => runWithRecovery(synchronizeOutput),
 
     handleBlockEnded(blockId) {
       if (stream === null) return;
@@ -153,7 +157,7 @@ export function createOutputController(
       stream.stalledCheckCount = 0;
       stream.endedBlockCount += 1;
       if (stream.endedBlockCount === RECOVERED_BLOCK_COUNT) failureCount = 0;
-      runGuarded(() => {
+      runWithRecovery(() => {
         queue.handleBlockEnded(blockId);
         queue.fillTo(Math.min(getTargetLength(), queue.getLength() + BLOCKS_PER_CALLBACK));
       });
@@ -163,8 +167,9 @@ export function createOutputController(
     checkProgress() {
       if (stream === null) return;
       stream.stalledCheckCount += 1;
-      if (stream.stalledCheckCount < STALLED_CHECK_COUNT) return;
-      handleFailure(new Error(`No block ended during ${STALLED_CHECK_COUNT} progress checks`));
+      const checkLimit = STALLED_CHECK_COUNTS[stream.endedBlockCount > 0 ? 'running' : 'starting'];
+      if (stream.stalledCheckCount < checkLimit) return;
+      handleFailure(new Error(`No block ended during ${checkLimit} progress checks`));
     },
 
     subscribeToSoundEvents: (listener) => emitter.on('soundEvent', listener),

@@ -1,7 +1,7 @@
 import type { Page } from '@playwright/test';
 
 import { findScene } from '@/data/catalog';
-import { MINUTE_MS } from '@/domain/time';
+import { HOUR_MS, MINUTE_MS } from '@/domain/time';
 import { LAUNCH_TIME, type LaunchOptions } from '@/e2e/support/launchApp';
 import {
   createMix,
@@ -10,7 +10,7 @@ import {
   getButton,
   startRowSwipe,
 } from '@/e2e/support/listening';
-import { emitAudioEvent, updateSimulation } from '@/e2e/support/phone';
+import { advanceClock, emitAudioEvent, updateSimulation } from '@/e2e/support/phone';
 import type { Translate } from '@/e2e/support/translate';
 
 import type { ScreenState } from './screenState';
@@ -45,7 +45,7 @@ function defineState(name: string, launch: LaunchOptions, ...steps: Step[]): Scr
 }
 
 function pressButton(key: string, values?: Record<string, unknown>): Step {
-  return (page, t) => getButton(page, t(key, values)).click();
+  return (page, t) => getButton(page, t(key, values)).last().click();
 }
 
 function pressByName(role: 'button' | 'radio' | 'checkbox', key: string): Step {
@@ -83,10 +83,11 @@ export const LISTENING_STATES: ScreenState[] = [
     {
       data: {
         session: { layers: findScene('nightTide')!.layers, sourceId: 'nightTide' },
-        timer: { status: 'floor', endMode: 'floor', startedAt: TIMER_STARTED_AT },
+        timer: { status: 'running', endMode: 'floor', startedAt: TIMER_STARTED_AT },
       },
     },
     play,
+    (page) => advanceClock(page, HOUR_MS),
   ),
   defineState(
     'now-dawn-cap-listening',
@@ -108,11 +109,7 @@ export const LISTENING_STATES: ScreenState[] = [
   defineState('notice-headphones', {}, play, (page) =>
     emitAudioEvent(page, { type: 'outputDisconnected' }),
   ),
-  defineState(
-    'notice-nursery-unreadable',
-    { rawData: { nursery: '{' } },
-    pressButton('common.dismiss'),
-  ),
+  defineState('notice-nursery-unreadable', { rawData: { nursery: '{' } }),
 
   defineState('mixer-one-layer', { path: '/mixer' }),
   defineState('mixer-three-layers', { path: '/mixer', isPro: true, data: THREE_LAYERS }),

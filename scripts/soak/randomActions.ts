@@ -100,7 +100,7 @@ export const SYSTEM_ACTIONS: Record<string, Action> = {
   },
   failAudio({ audio }, random) {
     const counter = drawBoolean(random) ? 'startFailureCount' : 'enqueueFailureCount';
-    audio[counter] = random.drawInteger(1, 4);
+    audio[counter] = random.drawInteger(1, 10);
   },
   toggleStorage: ({ simulation }, random) =>
     simulation.setState({ isStorageFailing: random.drawFraction() < 0.4 }),

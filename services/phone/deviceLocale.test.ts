@@ -3,7 +3,7 @@ import { createPhoneDeviceLocale } from './deviceLocale';
 jest.mock('expo-localization', () => ({
   ...jest.requireActual('expo-localization'),
   getLocales: () => [{ languageTag: 'de-CH' }, { languageTag: 'en-GB' }],
-  getCalendars: () => [{ uses24hourClock: true, firstWeekday: 2 }],
+  getCalendars: () => [{ uses24hourClock: true, firstWeekday: 2, timeZone: 'Europe/Zurich' }],
 }));
 
 test('converts the preferences of the device, with Monday as weekday 1', () => {
@@ -11,5 +11,6 @@ test('converts the preferences of the device, with Monday as weekday 1', () => {
     languageTags: ['de-CH', 'en-GB'],
     uses24HourClock: true,
     firstWeekday: 1,
+    timeZone: 'Europe/Zurich',
   });
 });

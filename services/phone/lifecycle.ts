@@ -1,3 +1,4 @@
+import { reloadAppAsync } from 'expo';
 import { AppState } from 'react-native';
 
 import type { Lifecycle } from '@/services/lifecycle';
@@ -10,6 +11,7 @@ function isForeground(): boolean {
 export function createPhoneLifecycle(): Lifecycle {
   return {
     isForeground,
+    restartApp: () => reloadAppAsync(),
     subscribe(listener) {
       let wasForeground = isForeground();
       const subscription = AppState.addEventListener('change', () => {

@@ -66,6 +66,7 @@ export function MiniPlayer(): ReactElement | null {
               </Text>
               {endMs !== null && (
                 <Text
+                  style={styles.countdown}
                   preset="caption"
                   color={colors.warm}
                   isTabular
@@ -125,4 +126,5 @@ const styles = StyleSheet.create({
   text: { flex: 1 },
   detailLine: { flexDirection: 'row', gap: spacing.sm },
   detail: { flexShrink: 1 },
+  countdown: { flexShrink: 0 },
 });

@@ -13,6 +13,8 @@ import { useLayout } from './useLayout';
 
 /** Both ends of the header have this width, so that the title stays centred. */
 const HEADER_SLOT_WIDTH = 52;
+/** The header does not scroll, so it grows less than the content. */
+const MAX_TITLE_SCALE = 1.4;
 
 interface ScreenProps {
   title: string;
@@ -44,7 +46,13 @@ export function Screen({
           <View style={styles.headerSlot}>
             <IconButton icon="chevron-back" label={t('common.back')} onPress={closeScreen} />
           </View>
-          <Text role="heading" preset="subheading" isCentered style={styles.flexible}>
+          <Text
+            role="heading"
+            preset="subheading"
+            isCentered
+            maxFontSizeMultiplier={MAX_TITLE_SCALE}
+            style={styles.flexible}
+          >
             {title}
           </Text>
           <View style={styles.headerSlot}>{headerAccessory}</View>

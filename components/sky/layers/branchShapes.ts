@@ -62,10 +62,10 @@ export function drawBranch(random: Random, color: string): Shape[] {
       );
     });
   };
-  const taper = (fraction: number): number => 1 - 0.82 * fraction;
+  const getWidthGain = (fraction: number): number => 1 - 0.82 * fraction;
   return [
-    traceRibbon(BOUGH, 6, taper),
-    twigs.map((twig) => traceRibbon(twig, 1.9, taper)).join(''),
+    traceRibbon(BOUGH, 6, getWidthGain),
+    twigs.map((twig) => traceRibbon(twig, 1.9, getWidthGain)).join(''),
     twigs.map(traceLeaves).join(''),
   ].map((path) => ({ path, paint: color }));
 }

@@ -105,7 +105,7 @@ export function drawHearth(random: Random): Shape[] {
 /** A ridge tent with sagging canvas, lit by the fire on its left and by a lantern inside. */
 export function drawTent(palette: SkyPalette): Shape[] {
   const shadow = getTerrainColor(palette, 0.84);
-  const canvas = (light: number): string => mixColors(shadow, '#f0803c', light);
+  const getCanvasColor = (light: number): string => mixColors(shadow, '#f0803c', light);
   const side = 'M0 -44Q24 -37 48 -39Q58 -18 76 -5Q52 -3 30 2Q11 -17 0 -44Z';
   const front = 'M0 -44Q-9 -18 -27 0Q2 3 30 2Q11 -17 0 -44Z';
   return [
@@ -115,7 +115,7 @@ export function drawTent(palette: SkyPalette): Shape[] {
       paint: createLinearGradient(
         [8, -14],
         [66, -26],
-        createColorStops(canvas(0.4), canvas(0.16), canvas(0.04)),
+        createColorStops(getCanvasColor(0.4), getCanvasColor(0.16), getCanvasColor(0.04)),
       ),
     },
     drawGlow([36, -15], [19, 17], FIRE_ORANGE, 0.22),
@@ -130,7 +130,7 @@ export function drawTent(palette: SkyPalette): Shape[] {
       paint: createLinearGradient(
         [-24, 0],
         [26, -14],
-        createColorStops(canvas(0.74), canvas(0.5), canvas(0.3)),
+        createColorStops(getCanvasColor(0.74), getCanvasColor(0.5), getCanvasColor(0.3)),
       ),
     },
     {
@@ -138,12 +138,16 @@ export function drawTent(palette: SkyPalette): Shape[] {
       paint: createShapeGradient(createColorStops('#2a120c', '#8a3e18', '#f2a24e')),
     },
     drawGlow([1, -5], 12, FIRE_YELLOW, 0.7),
-    { path: 'M0 -37Q-3 -14 -13 1L-17 -7Q-6 -16 0 -37Z', paint: canvas(0.9) },
-    { path: 'M0 -37Q4 -14 14 2L18 -6Q7 -16 0 -37Z', paint: canvas(0.18) },
-    { path: 'M0 -48V-43M48 -42V-39M0 -44Q24 -37 48 -39', paint: canvas(0.45), strokeWidth: 0.9 },
+    { path: 'M0 -37Q-3 -14 -13 1L-17 -7Q-6 -16 0 -37Z', paint: getCanvasColor(0.9) },
+    { path: 'M0 -37Q4 -14 14 2L18 -6Q7 -16 0 -37Z', paint: getCanvasColor(0.18) },
+    {
+      path: 'M0 -48V-43M48 -42V-39M0 -44Q24 -37 48 -39',
+      paint: getCanvasColor(0.45),
+      strokeWidth: 0.9,
+    },
     {
       path: 'M0 -45Q-18 -16 -41 4M48 -40Q68 -16 90 -3',
-      paint: canvas(0.6),
+      paint: getCanvasColor(0.6),
       strokeWidth: 0.45,
       opacity: 0.6,
     },

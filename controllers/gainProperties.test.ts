@@ -1,4 +1,4 @@
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 
 import { launchWithDawn } from '@/controllers/testing/dawnSetup';
 import { getOutputLevel, lockScreen, parseLocalTime } from '@/controllers/testing/testPhone';

@@ -33,6 +33,10 @@ export interface DawnAlarm extends DawnSettings {
   snoozedUntil: string | null;
 }
 
+export function isAlarmSet(alarm: DawnAlarm): boolean {
+  return alarm.enabled || alarm.snoozedUntil !== null;
+}
+
 /** Makes the next occurrence after `nowMs` the pending one. */
 export function armAlarm(alarm: DawnAlarm, nowMs: number): DawnAlarm {
   if (!alarm.enabled) return { ...alarm, pendingDate: null };

@@ -28,6 +28,10 @@ export type ScheduleResult = { schedule: ScheduleEntry[] } | { refusal: Schedule
 
 const DEFAULT_RED_ENTRY: ScheduleEntry = { time: '19:00', colour: 'red' };
 
+export function hasVolumeCap({ volumeCap }: Pick<NurserySettings, 'volumeCap'>): boolean {
+  return volumeCap < VOLUME_CAP_RANGE.maximum;
+}
+
 /** The schedule is cyclic: before the day's first entry, the previous day's last one is active. */
 export function getActiveEntry(schedule: ScheduleEntry[], nowMs: number): ScheduleEntry | null {
   const time = getTimeOfDay(nowMs);

@@ -1,6 +1,6 @@
-/* eslint-disable @typescript-eslint/no-require-imports -- Unlike import, require defers evaluation. */
 import type { Language } from '@/domain/language';
 
+// Unlike an import, a require call evaluates its file only when that language is used.
 const LOADERS: Record<Language, () => object> = {
   en: () => require('@/locales/en.json'),
   es: () => require('@/locales/es.json'),

@@ -9,14 +9,13 @@ import { CRY_STATUS_ICONS, useCryStatus } from '@/components/nursery/useCryStatu
 import { Icon, type IconName } from '@/components/ui/Icon';
 import { Text } from '@/components/ui/Text';
 import type { ScheduleColour } from '@/domain/nursery';
-import { DAY_MS, MINUTE_MS, SECOND_MS } from '@/domain/time';
-import { useFormatters } from '@/hooks/useFormatters';
-import { useNextWakeMs } from '@/hooks/useNextWakeMs';
+import { MINUTE_MS, SECOND_MS } from '@/domain/time';
+import { useNextDawnText } from '@/hooks/useNextDawnText';
 import { useNowMs } from '@/hooks/useNowMs';
 import { useAppStore } from '@/hooks/useRuntime';
 import { spacing } from '@/theme';
 
-import { getBurnInOffset, MAX_OFFSET } from './burnInOffset';
+import { getBurnInOffset, MAX_BURN_IN_OFFSET } from './burnInOffset';
 
 const SCHEDULE_ICON_RATIO = 0.26;
 /** A clock this large is on a tablet, which is read from across the room. */
@@ -31,24 +30,12 @@ interface BedsideClockProps {
 /** The time, above the active OK-to-wake entry, the next Dawn and the state of cry detection. */
 export function BedsideClock({ fontSize, color, scheduleColour }: BedsideClockProps): ReactElement {
   const { t } = useTranslation();
-  const { formatTime, formatWeekday } = useFormatters();
   const showSeconds = useAppStore('bedside', (settings) => settings.showSeconds);
-  const isSnoozed = useAppStore('dawn', (alarm) => alarm.snoozedUntil !== null);
   const nowMs = useNowMs(showSeconds ? SECOND_MS : MINUTE_MS);
-  const wakeMs = useNextWakeMs();
+  const dawnText = useNextDawnText();
   const cryStatus = useCryStatus();
   const isTablet = fontSize >= TABLET_MIN_FONT_SIZE;
   const { x, y } = getBurnInOffset(nowMs);
-
-  function getDawnText(ringMs: number): string {
-    const time = formatTime(ringMs);
-    if (isSnoozed) return t('dawn.snoozedUntil', { time });
-    if (ringMs - nowMs <= DAY_MS) return t('now.nextDawn', { time });
-    return t('now.nextDawnOnDay', {
-      weekday: formatWeekday(new Date(ringMs).getDay(), 'short'),
-      time,
-    });
-  }
 
   return (
     <View style={[styles.block, { transform: [{ translateX: x }, { translateY: y }] }]}>
@@ -59,7 +46,7 @@ export function BedsideClock({ fontSize, color, scheduleColour }: BedsideClockPr
         seconds={showSeconds ? lightFormat(nowMs, 'ss') : undefined}
       />
       {scheduleColour && (
-        <View aria-live="polite" style={[styles.line, styles.scheduleLine]}>
+        <View collapsable={false} aria-live="polite" style={[styles.line, styles.scheduleLine]}>
           <Icon
             name={SCHEDULE_ICONS[scheduleColour]}
             size={Math.round(fontSize * SCHEDULE_ICON_RATIO)}
@@ -70,13 +57,8 @@ export function BedsideClock({ fontSize, color, scheduleColour }: BedsideClockPr
           </Text>
         </View>
       )}
-      {wakeMs !== null && (
-        <StatusLine
-          isLarge={isTablet}
-          icon="alarm-outline"
-          color={color}
-          text={getDawnText(wakeMs)}
-        />
+      {dawnText !== null && (
+        <StatusLine isLarge={isTablet} icon="alarm-outline" color={color} text={dawnText} />
       )}
       {cryStatus !== null && (
         <StatusLine
@@ -109,7 +91,7 @@ function StatusLine({ icon, text, color, isLarge }: StatusLineProps): ReactEleme
 }
 
 const styles = StyleSheet.create({
-  block: { alignItems: 'center', gap: spacing.sm, padding: MAX_OFFSET },
+  block: { alignItems: 'center', gap: spacing.sm, padding: MAX_BURN_IN_OFFSET },
   line: { maxWidth: '100%', flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
   scheduleLine: { gap: spacing.md, marginBottom: spacing.sm },
   text: { flexShrink: 1 },

@@ -60,6 +60,7 @@ export function BedsideScreen(): ReactElement {
 
   return (
     <View
+      collapsable={false}
       onAccessibilityEscape={bedside.exitBedside}
       style={[styles.root, { backgroundColor: theme.background }]}
     >

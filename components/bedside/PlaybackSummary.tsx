@@ -3,12 +3,11 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { Text } from '@/components/ui/Text';
-import { formatCountdown, MINUTE_MS } from '@/domain/time';
 import { useActiveMixNames, useIsPlaying } from '@/hooks/useActiveMix';
 import { useTimerEndMs } from '@/hooks/useCountdowns';
 import { useFormatters } from '@/hooks/useFormatters';
-import { useRemainingMs } from '@/hooks/useRemainingMs';
 import { useAppStore } from '@/hooks/useRuntime';
+import { useTimeLeft } from '@/hooks/useTimeLeft';
 
 /** The mix's name, above the state of the timer or of playback, and the cap when it limits. */
 export function PlaybackSummary({ color }: { color: string }): ReactElement {
@@ -45,17 +44,10 @@ export function PlaybackSummary({ color }: { color: string }): ReactElement {
 }
 
 function TimeLeft({ endMs, color }: { endMs: number; color: string }): ReactElement {
-  const { t } = useTranslation();
-  const remainingMs = useRemainingMs(endMs);
+  const { text, spokenText } = useTimeLeft(endMs);
   return (
-    <Text
-      role="timer"
-      aria-label={t('now.minutesLeft', { count: Math.ceil(remainingMs / MINUTE_MS) })}
-      preset="caption"
-      color={color}
-      isTabular
-    >
-      {formatCountdown(remainingMs)}
+    <Text role="timer" aria-label={spokenText} preset="caption" color={color} isTabular>
+      {text}
     </Text>
   );
 }

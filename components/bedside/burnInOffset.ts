@@ -1,6 +1,6 @@
 import { MINUTE_MS } from '@/domain/time';
 
-export const MAX_OFFSET = 10;
+export const MAX_BURN_IN_OFFSET = 10;
 /** Coprime periods, so that the path repeats only after 221 minutes. */
 const PERIODS_MIN = { x: 13, y: 17 };
 
@@ -8,7 +8,7 @@ const PERIODS_MIN = { x: 13, y: 17 };
 export function getBurnInOffset(nowMs: number): { x: number; y: number } {
   const angle = 2 * Math.PI * Math.floor(nowMs / MINUTE_MS);
   return {
-    x: MAX_OFFSET * Math.sin(angle / PERIODS_MIN.x),
-    y: MAX_OFFSET * Math.sin(angle / PERIODS_MIN.y),
+    x: MAX_BURN_IN_OFFSET * Math.sin(angle / PERIODS_MIN.x),
+    y: MAX_BURN_IN_OFFSET * Math.sin(angle / PERIODS_MIN.y),
   };
 }

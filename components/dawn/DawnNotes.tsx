@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { IconNote } from '@/components/ui/IconNote';
-import { VOLUME_CAP_RANGE } from '@/domain/nursery';
+import { hasVolumeCap } from '@/domain/nursery';
 import { useAccessEndMs, useTrialEndMs } from '@/hooks/useEntitlement';
 import { useFormatters } from '@/hooks/useFormatters';
 import { useAppStore } from '@/hooks/useRuntime';
@@ -34,7 +34,7 @@ export function DawnNotes(): ReactElement {
           })}
         />
       )}
-      {volumeCap < VOLUME_CAP_RANGE.maximum && (
+      {hasVolumeCap({ volumeCap }) && (
         <IconNote
           icon="volume-low-outline"
           iconColor={colors.warm}

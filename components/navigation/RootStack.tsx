@@ -16,6 +16,9 @@ const NAVIGATION_THEME = {
   colors: { ...DarkTheme.colors, background: colors.transparent },
 };
 
+/** From iOS 26 a swipe anywhere goes back by default, which would take over a slider's drag. */
+const SCREEN_OPTIONS = { headerShown: false, fullScreenGestureEnabled: false };
+
 const SHEET_ROUTES = ['mixer', 'add-sound', 'timer', 'pro', 'language'];
 const SHEET_OPTIONS = {
   presentation: 'transparentModal',
@@ -50,7 +53,7 @@ export function RootStack(): ReactElement {
           <StatusBar style="light" />
           <DirectionView>
             <Stack
-              screenOptions={{ headerShown: false }}
+              screenOptions={SCREEN_OPTIONS}
               screenLayout={({ route, children }) => (
                 <StackScene routeName={route.name}>{children}</StackScene>
               )}

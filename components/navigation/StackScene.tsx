@@ -1,6 +1,7 @@
 import { useIsFocused } from 'expo-router';
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { SafeAreaProvider } from 'react-native-safe-area-context';
 
 import { NoticeBanner } from './NoticeBanner';
 
@@ -16,11 +17,14 @@ interface StackSceneProps {
 export function StackScene({ routeName, children }: StackSceneProps): ReactElement {
   const isFocused = useIsFocused();
   return (
-    <View inert={!isFocused} style={styles.scene}>
-      {children}
-      {/* The tabs make room for the banner themselves. */}
-      {routeName !== '(tabs)' && <NoticeBanner isOverlay />}
-    </View>
+    // iOS presents a modal route outside the root's provider, where its insets would be stale.
+    <SafeAreaProvider>
+      <View inert={!isFocused} style={styles.scene}>
+        {children}
+        {/* The tabs make room for the banner themselves. */}
+        {routeName !== '(tabs)' && <NoticeBanner isOverlay />}
+      </View>
+    </SafeAreaProvider>
   );
 }
 

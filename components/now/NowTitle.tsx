@@ -41,5 +41,9 @@ export function NowTitle(): ReactElement {
 const styles = StyleSheet.create({
   title: { gap: spacing.xxs },
   // A notice or large text can push the name below the sky's own scrim.
-  shadowed: { textShadowColor: colors.scrim, textShadowRadius: 8 },
+  shadowed: {
+    textShadowColor: colors.scrim,
+    textShadowOffset: { width: 0, height: 0 },
+    textShadowRadius: 8,
+  },
 });

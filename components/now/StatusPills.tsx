@@ -6,10 +6,8 @@ import { StyleSheet, View } from 'react-native';
 import { Icon, type IconName } from '@/components/ui/Icon';
 import { Text } from '@/components/ui/Text';
 import { Touchable } from '@/components/ui/Touchable';
-import { DAY_MS, MINUTE_MS } from '@/domain/time';
 import { useFormatters } from '@/hooks/useFormatters';
-import { useNextWakeMs } from '@/hooks/useNextWakeMs';
-import { useNowMs } from '@/hooks/useNowMs';
+import { useNextDawnText } from '@/hooks/useNextDawnText';
 import { useAppStore } from '@/hooks/useRuntime';
 import { colors, sizes, spacing } from '@/theme';
 
@@ -18,12 +16,14 @@ import { PILL_STYLE } from './pillStyle';
 /** What runs through the night: the next Dawn, and cry detection. */
 export function StatusPills(): ReactElement | null {
   const { t } = useTranslation();
-  const wakeMs = useNextWakeMs();
+  const dawnText = useNextDawnText();
   const micStatus = useAppStore('cry', (cry) => cry.micStatus);
-  if (wakeMs === null && micStatus === 'off') return null;
+  if (dawnText === null && micStatus === 'off') return null;
   return (
     <View style={styles.row}>
-      {wakeMs !== null && <DawnPill wakeMs={wakeMs} />}
+      {dawnText !== null && (
+        <StatusPill icon="sunny-outline" text={dawnText} color={colors.warm} href="/dawn" />
+      )}
       {micStatus === 'listening' && (
         <StatusPill
           icon="mic-outline"
@@ -62,18 +62,6 @@ export function CapNote(): ReactElement | null {
       />
     </View>
   );
-}
-
-function DawnPill({ wakeMs }: { wakeMs: number }): ReactElement {
-  const { t } = useTranslation();
-  const { formatTime, formatWeekday } = useFormatters();
-  const isWithinDay = wakeMs - useNowMs(MINUTE_MS) <= DAY_MS;
-  const time = formatTime(wakeMs);
-  const weekday = formatWeekday(new Date(wakeMs).getDay(), 'short');
-  const text = isWithinDay
-    ? t('now.nextDawn', { time })
-    : t('now.nextDawnOnDay', { weekday, time });
-  return <StatusPill icon="sunny-outline" text={text} color={colors.warm} href="/dawn" />;
 }
 
 interface StatusPillProps {

@@ -6,10 +6,9 @@ import { StyleSheet } from 'react-native';
 import { Icon } from '@/components/ui/Icon';
 import { Text } from '@/components/ui/Text';
 import { Touchable } from '@/components/ui/Touchable';
-import { formatCountdown, MINUTE_MS } from '@/domain/time';
 import { useTimerEndMs } from '@/hooks/useCountdowns';
-import { useRemainingMs } from '@/hooks/useRemainingMs';
 import { useAppStore } from '@/hooks/useRuntime';
+import { useTimeLeft } from '@/hooks/useTimeLeft';
 import { colors } from '@/theme';
 
 import { PILL_STYLE } from './pillStyle';
@@ -23,12 +22,9 @@ export function TimerChip(): ReactElement {
   return <TimerButton text={status} spokenStatus={status} isActive={isAtFloor} />;
 }
 
-/** Its label counts minutes, so a screen reader does not announce every second. */
 function CountdownChip({ endMs }: { endMs: number }): ReactElement {
-  const { t } = useTranslation();
-  const remainingMs = useRemainingMs(endMs);
-  const spokenStatus = t('now.minutesLeft', { count: Math.ceil(remainingMs / MINUTE_MS) });
-  return <TimerButton text={formatCountdown(remainingMs)} spokenStatus={spokenStatus} isActive />;
+  const { text, spokenText } = useTimeLeft(endMs);
+  return <TimerButton text={text} spokenStatus={spokenText} isActive />;
 }
 
 interface TimerButtonProps {

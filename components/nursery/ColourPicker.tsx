@@ -9,7 +9,7 @@ import { applyOpacity, colors, radii, spacing } from '@/theme';
 import { scheduleColors } from '@/theme/night';
 
 import { ColourBadge } from './ColourBadge';
-import { useIsNarrow } from './useIsNarrow';
+import { useIsStacked } from './useIsStacked';
 
 interface ColourPickerProps {
   value: ScheduleColour;
@@ -18,7 +18,7 @@ interface ColourPickerProps {
 
 export function ColourPicker({ value, onChange }: ColourPickerProps): ReactElement {
   const { t } = useTranslation();
-  const isStacked = useIsNarrow();
+  const isStacked = useIsStacked();
   return (
     <View
       role="radiogroup"

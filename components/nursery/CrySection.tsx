@@ -65,7 +65,7 @@ export function CrySection(): ReactElement {
         />
         <View style={styles.details}>
           {status !== null && (
-            <View aria-live="polite">
+            <View collapsable={false} aria-live="polite">
               <IconNote
                 icon={CRY_STATUS_ICONS[status]}
                 message={t(`nursery.cryStatus.${status}`)}

@@ -9,7 +9,7 @@ import { colors } from '@/theme';
 
 import { ColourBadge } from './ColourBadge';
 import type { ScheduleSpan } from './scheduleSpans';
-import { useIsNarrow } from './useIsNarrow';
+import { useIsStacked } from './useIsStacked';
 
 interface EntryRowProps {
   span: ScheduleSpan;
@@ -21,7 +21,7 @@ interface EntryRowProps {
 export function EntryRow({ span, isActive, onPress }: EntryRowProps): ReactElement {
   const { t } = useTranslation();
   const { formatTime } = useFormatters();
-  const isNarrow = useIsNarrow();
+  const isStacked = useIsStacked();
   const { time, colour, endTime } = span;
   return (
     <LinkRow
@@ -33,10 +33,10 @@ export function EntryRow({ span, isActive, onPress }: EntryRowProps): ReactEleme
           : undefined
       }
       // `value` can wrap below the label, which a narrow row needs.
-      value={isNarrow ? formatTime(time) : undefined}
+      value={isStacked ? formatTime(time) : undefined}
       trailing={
         <>
-          {!isNarrow && <Text preset="button">{formatTime(time)}</Text>}
+          {!isStacked && <Text preset="button">{formatTime(time)}</Text>}
           <Icon name="chevron-forward" size={17} color={colors.textSecondary} />
         </>
       }

@@ -5,7 +5,7 @@ import { StyleSheet } from 'react-native';
 import { LabeledSlider } from '@/components/ui/LabeledSlider';
 import { Panel } from '@/components/ui/Panel';
 import { Text } from '@/components/ui/Text';
-import { VOLUME_CAP_RANGE } from '@/domain/nursery';
+import { hasVolumeCap, VOLUME_CAP_RANGE } from '@/domain/nursery';
 import { useFormatters } from '@/hooks/useFormatters';
 import { useAppStore, useControllers } from '@/hooks/useRuntime';
 import { colors, spacing } from '@/theme';
@@ -15,7 +15,7 @@ export function VolumeCapPanel(): ReactElement {
   const { formatPercent } = useFormatters();
   const { nursery } = useControllers();
   const volumeCap = useAppStore('nursery', (settings) => settings.volumeCap);
-  const isCapped = volumeCap < VOLUME_CAP_RANGE.maximum;
+  const isCapped = hasVolumeCap({ volumeCap });
   return (
     <Panel style={styles.panel}>
       <LabeledSlider

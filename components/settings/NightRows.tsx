@@ -3,7 +3,8 @@ import { useTranslation } from 'react-i18next';
 
 import { RowGroup } from '@/components/ui/Panel';
 import { LinkRow } from '@/components/ui/Row';
-import { VOLUME_CAP_RANGE } from '@/domain/nursery';
+import { isAlarmSet } from '@/domain/dawnAlarm';
+import { hasVolumeCap } from '@/domain/nursery';
 import { useIsUnlocked } from '@/hooks/useEntitlement';
 import { useFormatters } from '@/hooks/useFormatters';
 import { useNextWakeMs } from '@/hooks/useNextWakeMs';
@@ -16,9 +17,9 @@ export function NightRows(): ReactElement {
   const { formatPercent, formatTime } = useFormatters();
   const isUnlocked = useIsUnlocked();
   const wakeMs = useNextWakeMs();
-  const isDawnEnabled = useAppStore('dawn', (dawn) => dawn.enabled);
+  const isDawnSet = useAppStore('dawn', isAlarmSet);
   const volumeCap = useAppStore('nursery', (nursery) => nursery.volumeCap);
-  const hasCap = volumeCap < VOLUME_CAP_RANGE.maximum;
+  const hasCap = hasVolumeCap({ volumeCap });
   const dawnOffText = isUnlocked ? t('common.off') : undefined;
   return (
     <RowGroup>
@@ -27,7 +28,7 @@ export function NightRows(): ReactElement {
         label={t('settings.dawn')}
         value={wakeMs === null ? dawnOffText : formatTime(wakeMs)}
         hasProBadge={!isUnlocked}
-        onPress={() => openProFeature('/dawn', isUnlocked || isDawnEnabled)}
+        onPress={() => openProFeature('/dawn', isUnlocked || isDawnSet)}
       />
       <LinkRow
         icon="happy-outline"

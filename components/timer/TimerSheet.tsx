@@ -19,7 +19,7 @@ import { spacing } from '@/theme';
 
 import { DurationPicker } from './DurationPicker';
 import { EndingOptions } from './EndingOptions';
-import { Countdown, FloorStatus } from './TimerStatus';
+import { CountdownStatus, FloorStatus } from './TimerStatus';
 import { VolumeCurve } from './VolumeCurve';
 import { WindDownRow } from './WindDownRow';
 
@@ -85,7 +85,7 @@ export function TimerSheet(): ReactElement {
     >
       <Panel style={styles.summary}>
         {countdown !== null && (
-          <Countdown schedule={countdown} isFading={timer.status === 'fading'} />
+          <CountdownStatus schedule={countdown} isFading={timer.status === 'fading'} />
         )}
         {isAtFloor && <FloorStatus floorLevel={timer.floorLevel} />}
         {(!isAtFloor || isEdited) && (

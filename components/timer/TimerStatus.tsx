@@ -5,33 +5,30 @@ import { StyleSheet, View } from 'react-native';
 import { Icon, type IconName } from '@/components/ui/Icon';
 import { ProgressRing } from '@/components/ui/ProgressRing';
 import { Text } from '@/components/ui/Text';
-import { formatCountdown, MINUTE_MS } from '@/domain/time';
 import type { TimerSchedule } from '@/domain/timer';
 import { useFormatters } from '@/hooks/useFormatters';
-import { useRemainingMs } from '@/hooks/useRemainingMs';
+import { useTimeLeft } from '@/hooks/useTimeLeft';
 import { colors, radii, spacing } from '@/theme';
 
 const RING_SIZE = 56;
 
-interface CountdownProps {
+interface CountdownStatusProps {
   schedule: TimerSchedule;
   isFading: boolean;
 }
 
-export function Countdown({ schedule, isFading }: CountdownProps): ReactElement {
+export function CountdownStatus({ schedule, isFading }: CountdownStatusProps): ReactElement {
   const { t } = useTranslation();
-  const remainingMs = useRemainingMs(schedule.endMs);
-  // The label changes once a minute, so a screen reader does not speak every second.
-  const label = t('now.minutesLeft', { count: Math.ceil(remainingMs / MINUTE_MS) });
+  const { remainingMs, text, spokenText } = useTimeLeft(schedule.endMs);
   return (
-    <View accessible role="timer" aria-label={label}>
+    <View accessible role="timer" aria-label={spokenText}>
       <StatusLayout
         icon="timer-outline"
         fraction={remainingMs / (schedule.endMs - schedule.startMs)}
         heading={isFading ? t('timer.fading') : t('timer.timeLeft')}
       >
         <Text preset="display" isTabular>
-          {formatCountdown(remainingMs)}
+          {text}
         </Text>
       </StatusLayout>
     </View>

@@ -8,35 +8,32 @@ import { Touchable } from './Touchable';
 
 const UNSELECTED_COLORS = { content: colors.text, fill: colors.control, border: colors.border };
 const SELECTED_COLORS = {
-  selection: { content: colors.onSelection, fill: colors.selection, border: colors.selection },
-  warm: { content: colors.onSelection, fill: colors.warm, border: colors.warm },
+  content: colors.onSelection,
+  fill: colors.selection,
+  border: colors.selection,
 };
 
 interface ChipProps {
   label: string;
   isSelected: boolean;
   onPress: () => void;
-  /** `radio` for one choice of several, inside a `radiogroup`; `checkbox` for independent choices. */
-  role?: 'radio' | 'checkbox';
-  tone?: keyof typeof SELECTED_COLORS;
   /** The full name, when `label` is an abbreviation. */
   accessibilityLabel?: string;
   style?: StyleProp<ViewStyle>;
 }
 
+/** One choice of several, inside a `radiogroup`. */
 export function Chip({
   label,
   isSelected,
   onPress,
-  role = 'radio',
-  tone = 'selection',
   accessibilityLabel = label,
   style,
 }: ChipProps): ReactElement {
-  const { content, fill, border } = isSelected ? SELECTED_COLORS[tone] : UNSELECTED_COLORS;
+  const { content, fill, border } = isSelected ? SELECTED_COLORS : UNSELECTED_COLORS;
   return (
     <Touchable
-      role={role}
+      role="radio"
       aria-label={accessibilityLabel}
       aria-checked={isSelected}
       onPress={onPress}

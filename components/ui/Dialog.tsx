@@ -1,4 +1,3 @@
-import { useIsFocused } from 'expo-router';
 import type { ReactElement, ReactNode } from 'react';
 import { KeyboardAvoidingView, Modal, Pressable, ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -8,6 +7,7 @@ import { colors, radii, spacing } from '@/theme';
 import { Text } from './Text';
 import { DirectionView } from './TextLocale';
 import { useIsEntering } from './useIsEntering';
+import { useIsUncovered } from './useIsUncovered';
 
 const MAX_WIDTH = 400;
 
@@ -32,10 +32,10 @@ export function Dialog({
   const insets = useSafeAreaInsets();
   const isEntering = useIsEntering();
   // A native modal covers every screen, so it gives way to one that opens above it: the alarm's.
-  const isFocused = useIsFocused();
+  const isUncovered = useIsUncovered();
   return (
     <Modal
-      visible={isFocused}
+      visible={isUncovered}
       transparent
       statusBarTranslucent
       navigationBarTranslucent

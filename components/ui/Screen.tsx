@@ -1,6 +1,6 @@
 import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { KeyboardAvoidingView, ScrollView, StyleSheet, View } from 'react-native';
+import { ScrollView, StyleSheet, View } from 'react-native';
 import { SafeAreaView } from 'react-native-safe-area-context';
 
 import { colors, sizes, spacing } from '@/theme';
@@ -39,7 +39,7 @@ export function Screen({
   const { isShort } = useLayout();
   const closeScreen = useCloseScreen();
   return (
-    <KeyboardAvoidingView behavior="padding" style={styles.root}>
+    <View style={styles.root}>
       <View style={StyleSheet.absoluteFill}>{background}</View>
       <SafeAreaView style={styles.flexible}>
         <View style={[styles.column, styles.header]}>
@@ -67,7 +67,7 @@ export function Screen({
         </ScrollView>
         {!isShort && footer ? <View style={[styles.column, styles.footer]}>{footer}</View> : null}
       </SafeAreaView>
-    </KeyboardAvoidingView>
+    </View>
   );
 }
 

@@ -1,7 +1,7 @@
 import { LinearGradient } from 'expo-linear-gradient';
 import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { KeyboardAvoidingView, Pressable, ScrollView, StyleSheet, View } from 'react-native';
+import { Pressable, ScrollView, StyleSheet, View } from 'react-native';
 import { GestureDetector } from 'react-native-gesture-handler';
 import Animated, { useAnimatedStyle } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -59,22 +59,20 @@ export function Sheet({
   const hasPinnedFooter = Boolean(footer) && (isFooterPinned || !isShort);
   const bottomInsetStyle = { marginBottom: insets.bottom };
   const isEntering = useIsEntering();
-  const { offset, dragGesture, dismiss } = useSheetMotion();
+  const { offset, dragGesture, dismissSheet } = useSheetMotion();
   const sheetStyle = useAnimatedStyle(() => ({ transform: [{ translateY: offset.get() }] }));
   const scrimStyle = useAnimatedStyle(() => ({ opacity: 1 - offset.get() / height }));
 
   return (
-    <KeyboardAvoidingView
-      behavior="padding"
-      style={[styles.root, { paddingTop: insets.top + spacing.sm }]}
-    >
+    <View style={[styles.root, { paddingTop: insets.top + spacing.sm }]}>
       {!isScrimClear && <Animated.View style={[styles.scrim, scrimStyle]} />}
-      <Pressable aria-hidden tabIndex={-1} onPress={dismiss} style={StyleSheet.absoluteFill} />
+      <Pressable aria-hidden tabIndex={-1} onPress={dismissSheet} style={StyleSheet.absoluteFill} />
       <Animated.View
         role="dialog"
         aria-modal
+        accessibilityViewIsModal
         aria-label={title}
-        onAccessibilityEscape={dismiss}
+        onAccessibilityEscape={dismissSheet}
         style={[
           styles.sheet,
           { maxWidth },
@@ -113,7 +111,7 @@ export function Sheet({
                 icon="close"
                 variant={hero ? 'glass' : 'outlined'}
                 label={t('common.close')}
-                onPress={dismiss}
+                onPress={dismissSheet}
               />
             </View>
           </View>
@@ -133,7 +131,7 @@ export function Sheet({
         {hasPinnedFooter && <View style={[styles.footer, bottomInsetStyle]}>{footer}</View>}
       </Animated.View>
       {isEntering && <View style={StyleSheet.absoluteFill} />}
-    </KeyboardAvoidingView>
+    </View>
   );
 }
 

@@ -3,6 +3,7 @@ import { type ReactElement, useState } from 'react';
 import {
   type AccessibilityActionEvent,
   I18nManager,
+  Platform,
   type StyleProp,
   StyleSheet,
   View,
@@ -114,6 +115,10 @@ export function Slider({
 }
 
 const styles = StyleSheet.create({
-  control: { height: sizes.touchTarget },
+  control: {
+    height: sizes.touchTarget,
+    // This style goes to a wrapper. As a row, it stretches Android's thin control to its height.
+    ...Platform.select({ android: { flexDirection: 'row' } }),
+  },
   disabled: { opacity: opacities.disabled },
 });

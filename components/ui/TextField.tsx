@@ -1,4 +1,4 @@
-import { type ReactElement, useState } from 'react';
+import { type ReactElement, useEffect, useRef, useState } from 'react';
 import { StyleSheet, TextInput, type TextInputProps, View } from 'react-native';
 
 import { colors, getMaxTextScale, getTextStyle, radii, sizes, spacing } from '@/theme';
@@ -7,6 +7,7 @@ import { Icon } from './Icon';
 import { Text } from './Text';
 import { useTextLocale } from './TextLocale';
 import { useAnnouncement } from './useAnnouncement';
+import { useIsEntering } from './useIsEntering';
 
 interface TextFieldProps extends Omit<TextInputProps, 'style' | 'onFocus' | 'onBlur'> {
   label: string;
@@ -15,11 +16,25 @@ interface TextFieldProps extends Omit<TextInputProps, 'style' | 'onFocus' | 'onB
   note?: string;
 }
 
-export function TextField({ label, error, note, ...inputProps }: TextFieldProps): ReactElement {
+export function TextField({
+  label,
+  error,
+  note,
+  autoFocus,
+  ...inputProps
+}: TextFieldProps): ReactElement {
   const { language, direction } = useTextLocale();
   const [isFocused, setIsFocused] = useState(false);
   const { fontFamily, fontSize } = getTextStyle('body', language);
   useAnnouncement(error);
+
+  // Android shows no keyboard for a field that takes focus before its dialog's window has.
+  const inputRef = useRef<TextInput>(null);
+  const isEntering = useIsEntering();
+  useEffect(() => {
+    if (autoFocus && !isEntering) inputRef.current?.focus();
+  }, [autoFocus, isEntering]);
+
   return (
     <View style={styles.field}>
       <View style={styles.line}>
@@ -33,6 +48,7 @@ export function TextField({ label, error, note, ...inputProps }: TextFieldProps)
         )}
       </View>
       <TextInput
+        ref={inputRef}
         aria-label={label}
         accessibilityHint={error}
         keyboardAppearance="dark"

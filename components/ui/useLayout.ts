@@ -4,7 +4,7 @@ const LARGE_TEXT_MIN_SCALE = 1.3;
 const SHORT_MAX_HEIGHT = 480;
 const COMPACT_MAX_HEIGHT = 640;
 const TABLET_MIN_SIDE = 600;
-const NARROW_MAX_WIDTH = 350;
+const NARROW_MAX_WIDTH = 359;
 
 interface Layout {
   width: number;

@@ -19,7 +19,7 @@ interface SheetMotion {
   offset: SharedValue<number>;
   dragGesture: PanGesture;
   /** Slides the sheet out, then leaves its route. */
-  dismiss: () => void;
+  dismissSheet: () => void;
 }
 
 export function useSheetMotion(): SheetMotion {
@@ -36,7 +36,7 @@ export function useSheetMotion(): SheetMotion {
     if (!closeScreen()) offset.set(0);
   }, [closeScreen, offset]);
 
-  const dismiss = useCallback(() => {
+  const dismissSheet = useCallback(() => {
     offset.set(
       withTiming(height, EXIT_TIMING, (isFinished) => {
         if (isFinished) scheduleOnRN(finishDismissal);
@@ -51,13 +51,13 @@ export function useSheetMotion(): SheetMotion {
         .onUpdate(({ translationY }) => offset.set(Math.max(0, translationY)))
         .onEnd(({ translationY, velocityY }) => {
           if (translationY > DISMISS_DISTANCE || velocityY > DISMISS_POINTS_PER_SECOND) {
-            scheduleOnRN(dismiss);
+            scheduleOnRN(dismissSheet);
           } else {
             offset.set(withTiming(0, ENTER_TIMING));
           }
         }),
-    [dismiss, offset],
+    [dismissSheet, offset],
   );
 
-  return { offset, dragGesture, dismiss };
+  return { offset, dragGesture, dismissSheet };
 }

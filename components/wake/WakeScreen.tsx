@@ -45,7 +45,7 @@ export function WakeScreen(): ReactElement {
   }
 
   return (
-    <View onMagicTap={stopAlarm} style={styles.flexible}>
+    <View style={styles.flexible}>
       <DawnSky dimming={isShort ? BEHIND_TEXT_DIMMING : 0} shoreOffset={SHORE_OFFSET} />
       <SafeAreaView style={styles.flexible}>
         <ScrollView contentContainerStyle={styles.content}>

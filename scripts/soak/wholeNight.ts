@@ -49,6 +49,8 @@ function sumSquares(samples: Float32Array): number {
 
 function measureHeapMb(): number {
   if (!gc) throw new Error('Run Node with --expose-gc');
+  // Array buffers are swept concurrently, and only the next collection waits for that.
+  gc();
   gc();
   const { heapUsed, arrayBuffers } = process.memoryUsage();
   return (heapUsed + arrayBuffers) / 2 ** 20;

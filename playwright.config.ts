@@ -14,6 +14,7 @@ export default defineConfig({
     viewport: { width: 390, height: 844 },
     locale: 'en-US',
     timezoneId: 'America/New_York',
+    actionTimeout: 30_000,
     launchOptions: { executablePath: findChromium() },
   },
   webServer: {

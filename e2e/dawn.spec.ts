@@ -185,3 +185,9 @@ test('a link to the wake screen leads to Now while nothing rings', async ({ page
   await expect(getButton(page, 'Stop')).toHaveCount(0);
   await expect(getButton(page, 'Play')).toBeVisible();
 });
+
+test('with a cap set, Dawn says that the cap cannot limit its notification', async ({ page }) => {
+  await openDawn(page, { data: { nursery: { volumeCap: 0.5 } } });
+
+  await expect(page.getByText('which the cap can’t limit')).toBeVisible();
+});

@@ -161,3 +161,9 @@ test('a link to Nursery opens the Pro sheet for a free user', async ({ page }) =
 
   await expect(getDialog(page, 'Lullmere Pro')).toBeVisible();
 });
+
+test('Nursery says that it is not a baby monitor', async ({ page }) => {
+  await openNursery(page);
+
+  await expect(page.getByText('This is not a baby monitor')).toBeVisible();
+});

@@ -1,5 +1,5 @@
 import { router } from 'expo-router';
-import { type ReactElement, useEffect, useState } from 'react';
+import { type ReactElement, useDeferredValue, useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Banner } from '@/components/ui/Banner';
@@ -18,6 +18,8 @@ import { MIXER_MAX_HEIGHT_FRACTION } from './mixerHeight';
 import { SaveMixDialog } from './SaveMixDialog';
 
 const CONFIRMATION_DURATION_MS = 4000;
+/** As many rows as a phone shows. The others render after the sheet has appeared. */
+const FIRST_RENDER_ROW_COUNT = 4;
 
 export function MixerSheet(): ReactElement {
   const { t } = useTranslation();
@@ -29,6 +31,7 @@ export function MixerSheet(): ReactElement {
   const hasWriteFailed = useAppStore('notice', ({ notices }) => notices.includes('saveFailed'));
   const [isNaming, setIsNaming] = useState(false);
   const [savedName, setSavedName] = useState<string | null>(null);
+  const rowLimit = useDeferredValue(Infinity, FIRST_RENDER_ROW_COUNT);
   const hasSeveralLayers = soundIds.length > 1;
 
   useEffect(() => {
@@ -75,7 +78,7 @@ export function MixerSheet(): ReactElement {
       isFooterPinned={!isLargeText}
     >
       {isPreviewing && <Banner message={t('mixer.previewNote')} />}
-      {soundIds.map((soundId) => (
+      {soundIds.slice(0, rowLimit).map((soundId) => (
         <LayerRow key={soundId} soundId={soundId} isRemovable={hasSeveralLayers} />
       ))}
       {isNaming && <SaveMixDialog onSaved={setSavedName} onClose={() => setIsNaming(false)} />}

@@ -63,7 +63,7 @@ function enterName(name: string): Step {
 const play = pressButton('common.play');
 const openSave = pressButton('mixer.saveMix');
 const expandMix = pressButton('mixes.actionsLabel', { name: MIXES[1].name });
-const buy = pressByName('button', 'pro.buy');
+const buy = pressButton('pro.buyWithPrice', { price: '$9.99' });
 const restore = pressButton('pro.restore');
 const previewScene = [
   pressByName('radio', 'categories.Night'),

@@ -26,6 +26,8 @@ export interface AlarmEvent {
   /** `delivered` is reported in the foreground only. `opened` is a tap on the notification. */
   type: 'delivered' | 'opened' | 'stop' | 'snooze';
   alarmId: string;
+  /** For a button that was pressed while the app was not running, the time of that press. */
+  occurredAtMs?: number;
 }
 
 /** Alarms that the system rings with the birdsong sound, whether or not the app is running. */

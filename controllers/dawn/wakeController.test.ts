@@ -117,6 +117,16 @@ describe('ringing', () => {
     );
   });
 
+  test('a launch during a snooze that the system began keeps its end time', async () => {
+    const phone = await launchWithDawn({ time: '2027-01-12T06:59' });
+    const relaunched = await phone.relaunch(9 * MINUTE_MS);
+    const occurredAtMs = parseLocalTime('2027-01-12T07:00');
+    relaunched.notifications.emit({ type: 'snooze', alarmId: 'dawn', occurredAtMs });
+    await relaunched.settle();
+    const [{ ringsAtMs }] = relaunched.notifications.pendingAlarms;
+    expect(ringsAtMs).toBe(parseLocalTime('2027-01-12T07:09'));
+  });
+
   test('a tap on the notification rings on in the app', async () => {
     const phone = await launchWithDawn({ time: '2027-01-12T06:59' });
     const [{ id: alarmId }] = phone.notifications.pendingAlarms;

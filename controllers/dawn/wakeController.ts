@@ -89,8 +89,8 @@ export function createWakeController(
     endRinging(null);
   }
 
-  function snoozeAlarm(): void {
-    endRinging(new Date(services.clock.getNowMs() + SNOOZE_DURATION_MS).toISOString());
+  function snoozeFrom(pressedAtMs: number): void {
+    endRinging(new Date(pressedAtMs + SNOOZE_DURATION_MS).toISOString());
   }
 
   function startTest(): void {
@@ -119,14 +119,14 @@ export function createWakeController(
 
   return {
     stopAlarm,
-    snoozeAlarm,
+    snoozeAlarm: () => snoozeFrom(services.clock.getNowMs()),
     startTest,
     stopTest,
 
-    handleAlarmEvent({ type, alarmId }) {
+    handleAlarmEvent({ type, alarmId, occurredAtMs = services.clock.getNowMs() }) {
       if (type === 'opened') takeOverRinging(alarmId);
       if (type === 'stop') stopAlarm();
-      if (type === 'snooze') snoozeAlarm();
+      if (type === 'snooze') snoozeFrom(occurredAtMs);
     },
 
     advanceTime(nowMs) {

@@ -26,7 +26,7 @@ export function observeRecordedEvents(recorder: EventRecorder, emit: Listener<Al
     const event = recorder.takeEvent();
     if (!event || Date.now() - event.occurredAtMs > MAX_EVENT_AGE_MS[event.type]) return;
     if (event.type === 'delivered' && AppState.currentState !== 'active') return;
-    emit({ type: event.type, alarmId: event.alarmId });
+    emit(event);
   }
 
   recorder.addListener('onEventRecorded', emitRecordedEvent);

@@ -156,7 +156,8 @@ test('Stop closes the wake screen and ends playback', async ({ page }) => {
 test('Snooze rings again after nine minutes', async ({ page }) => {
   await ringAlarm(page, '/dawn');
   await getButton(page, 'Snooze for 9 min').click();
-  await expect(page.getByText('Snoozed until 6:54 am')).toBeVisible();
+  // Now, under the Dawn screen, shows the same text.
+  await expect(page.getByText('Snoozed until 6:54 am').last()).toBeVisible();
 
   await advanceClock(page, 9 * MINUTE_MS);
 

@@ -1,4 +1,4 @@
-import type { Page } from '@playwright/test';
+import { expect, type Page } from '@playwright/test';
 
 import type { Entitlement } from '@/domain/entitlement';
 import type { Mix } from '@/domain/mix';
@@ -61,4 +61,9 @@ export async function startRowSwipe(page: Page, volumeLabel: string, distance: n
   await page.mouse.move(start.x, start.y);
   await page.mouse.down();
   await page.mouse.move(start.x + distance, start.y, { steps: 10 });
+}
+
+export async function closeSheet(page: Page, name: string) {
+  await getDialog(page, name).getByRole('button', { name: 'Close' }).click();
+  await expect(getDialog(page, name)).toBeHidden();
 }

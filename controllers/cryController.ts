@@ -5,7 +5,7 @@ import { MIC_SAMPLE_RATE, type MicEvent } from '@/services/mic';
 
 import type { ControllerContext, TimeDriven } from './context';
 import { createSynchronizer } from './createSynchronizer';
-import { observeStores } from './observeStores';
+import { observePause, observeStores } from './observeStores';
 
 export interface CryController extends TimeDriven {
   /** Call on return to the foreground: notices a revoked permission, and restarts a failed mic. */
@@ -74,10 +74,7 @@ export function createCryController({
   nursery.subscribe((settings, previous) => {
     if (settings.sensitivity !== previous.sensitivity) detector = null;
   });
-  player.subscribe(({ status }, previous) => {
-    const hasPaused = status === 'paused' && previous.status !== 'paused';
-    if (hasPaused) cry.setState({ response: IDLE_CRY_RESPONSE });
-  });
+  observePause(stores, () => cry.setState({ response: IDLE_CRY_RESPONSE }));
 
   return {
     refreshListening: listening.forceSynchronize,

@@ -4,3 +4,10 @@ import type { Stores } from '@/stores';
 export function observeStores(stores: Stores, names: (keyof Stores)[], listener: () => void): void {
   names.forEach((name) => stores[name].subscribe(listener));
 }
+
+/** Calls `listener` each time playback becomes paused. An interruption is not a pause. */
+export function observePause({ player }: Stores, listener: () => void): void {
+  player.subscribe(({ status }, previous) => {
+    if (status === 'paused' && previous.status !== 'paused') listener();
+  });
+}

@@ -1,8 +1,6 @@
-import { createNanoEvents } from 'nanoevents';
-
 import { getFreeSelection } from '@/data/freeTier';
 import { hasRunningAccess } from '@/domain/entitlement';
-import type { Subscribe } from '@/domain/events';
+import { createEmitter, type Subscribe } from '@/domain/events';
 import { PAUSE_FADE_MS, PLAY_FADE_MS } from '@/domain/gain';
 import { clamp } from '@/domain/math';
 import type { Selection } from '@/domain/mix';
@@ -48,7 +46,7 @@ export interface PlaybackController extends TimeDriven {
 export function createPlaybackController(context: ControllerContext): PlaybackController {
   const { services, stores, notices } = context;
   const { player, session } = stores;
-  const emitter = createNanoEvents<{ previewEnd: () => void }>();
+  const previewEnds = createEmitter<void>();
   let interruptedAtMs = 0;
 
   function startPlayback(preview: Preview | null): void {
@@ -154,7 +152,7 @@ export function createPlaybackController(context: ControllerContext): PlaybackCo
     }
     if (preview !== null && hasPreviewEnded(preview, nowMs)) {
       stopPreview();
-      if (stores.device.getState().isForeground) emitter.emit('previewEnd');
+      if (stores.device.getState().isForeground) previewEnds.emit();
     }
   }
 
@@ -170,6 +168,6 @@ export function createPlaybackController(context: ControllerContext): PlaybackCo
     setMasterVolume: (volume) => session.setState({ masterVolume: clamp(volume, 0, 1) }),
     handleAudioEvent,
     advanceTime,
-    subscribeToPreviewEnd: (listener) => emitter.on('previewEnd', listener),
+    subscribeToPreviewEnd: previewEnds.subscribe,
   };
 }

@@ -1,9 +1,8 @@
+import { createEmitter } from '@/domain/events';
 import { clamp, interpolate } from '@/domain/math';
 import { BLOCK_DURATION_MS, BLOCK_FRAME_COUNT } from '@/dsp/format';
 import { limitSample } from '@/dsp/limiter';
 import type { Audio, AudioEvent, BlockId, NowPlaying, OutputRoute } from '@/services/audio';
-
-import { createEmitter } from './createEmitter';
 
 interface QueuedBlock {
   id: BlockId;

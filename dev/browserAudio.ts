@@ -1,6 +1,4 @@
-import { createNanoEvents } from 'nanoevents';
-
-import type { Listener } from '@/domain/events';
+import { createEmitter } from '@/domain/events';
 import { SAMPLE_RATE } from '@/dsp/format';
 import { createLimiterCurve } from '@/dsp/limiter';
 import type { Audio, AudioEvent, NowPlaying } from '@/services/audio';
@@ -29,7 +27,7 @@ interface BrowserDevice {
 
 /** Plays the app's PCM through Web Audio. The context opens on first use. */
 export function createBrowserAudio(): BrowserAudio {
-  const emitter = createNanoEvents<{ event: Listener<AudioEvent> }>();
+  const { emit, subscribe } = createEmitter<AudioEvent>();
   let device: BrowserDevice | null = null;
   let nowPlaying: NowPlaying | null = null;
   let underrunCount = 0;
@@ -40,7 +38,7 @@ export function createBrowserAudio(): BrowserAudio {
     const limiterNode = new WaveShaperNode(context, { curve: createLimiterCurve() });
     gainNode.connect(limiterNode).connect(context.destination);
     const queue = createBrowserBlockQueue(gainNode, {
-      onBlockEnded: (blockId) => emitter.emit('event', { type: 'blockEnded', blockId }),
+      onBlockEnded: (blockId) => emit({ type: 'blockEnded', blockId }),
       onUnderrun: () => (underrunCount += 1),
     });
     return { context, queue, outputGain: createOutputGain(gainNode.gain, context) };
@@ -79,8 +77,8 @@ export function createBrowserAudio(): BrowserAudio {
       nowPlaying = value;
     },
     getOutputRoute: async () => ({ isSpeaker: true, systemVolume: null }),
-    subscribe: (listener) => emitter.on('event', listener),
-    emit: (event) => emitter.emit('event', event),
+    subscribe,
+    emit,
     getState: () => ({ gain: device?.outputGain.getGain() ?? 0, nowPlaying, underrunCount }),
   };
 }

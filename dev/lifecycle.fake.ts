@@ -1,6 +1,5 @@
+import { createEmitter } from '@/domain/events';
 import type { Lifecycle } from '@/services/lifecycle';
-
-import { createEmitter } from './createEmitter';
 
 export interface FakeLifecycle extends Lifecycle {
   setForeground(isForeground: boolean): void;

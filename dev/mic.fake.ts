@@ -1,6 +1,6 @@
+import { createEmitter } from '@/domain/events';
 import { type Mic, MIC_SAMPLE_RATE, type MicEvent } from '@/services/mic';
 
-import { createEmitter } from './createEmitter';
 import type { Simulation } from './simulation';
 import { createSyntheticCry } from './syntheticCry';
 

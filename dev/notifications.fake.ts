@@ -1,6 +1,6 @@
+import { createEmitter } from '@/domain/events';
 import type { Alarm, AlarmEvent, Notifications } from '@/services/notifications';
 
-import { createEmitter } from './createEmitter';
 import type { Simulation } from './simulation';
 
 export interface FakeNotifications extends Notifications {

@@ -1,7 +1,7 @@
+import { createEmitter } from '@/domain/events';
 import type { WatchReading } from '@/domain/watch';
 import type { Watch } from '@/services/watch';
 
-import { createEmitter } from './createEmitter';
 import type { Simulation } from './simulation';
 
 export interface FakeWatch extends Watch {

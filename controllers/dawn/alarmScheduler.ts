@@ -51,6 +51,10 @@ export function createAlarmScheduler(context: ControllerContext): AlarmScheduler
     return isRising && rise !== null ? rise.endMs : null;
   }
 
+  function getWithdrawnWakeMs(): number | null {
+    return audibleWakeMs === getRisingWakeMs() ? audibleWakeMs : null;
+  }
+
   function createAlarm(ringsAtMs: number, isLast: boolean): Alarm {
     const time = formatTime(context, ringsAtMs);
     return {
@@ -64,7 +68,7 @@ export function createAlarmScheduler(context: ControllerContext): AlarmScheduler
   function listAlarms(): Alarm[] {
     const alarm = dawn.getState();
     const accessEndMs = getAccessEndMs(stores.entitlement.getState());
-    const withdrawnWakeMs = audibleWakeMs === getRisingWakeMs() ? audibleWakeMs : null;
+    const withdrawnWakeMs = getWithdrawnWakeMs();
     const wakeAlarms = listWakeTimesMs(alarm, MAXIMUM_ALARM_COUNT)
       .map((wakeMs, index) => createAlarm(wakeMs, index === MAXIMUM_ALARM_COUNT - 1))
       .filter(({ ringsAtMs }) => ringsAtMs <= accessEndMs && ringsAtMs !== withdrawnWakeMs);
@@ -93,7 +97,7 @@ export function createAlarmScheduler(context: ControllerContext): AlarmScheduler
     return {
       alarm: { enabled, time, days, pendingDate, snoozedUntil },
       accessEndMs: String(getAccessEndMs(stores.entitlement.getState())),
-      isWithdrawn: audibleWakeMs !== null && audibleWakeMs === getRisingWakeMs(),
+      withdrawnWakeMs: getWithdrawnWakeMs(),
       isRinging: wake.getState().ringingSinceMs !== null,
       permission: wake.getState().permission,
       language: i18n.language,

@@ -1,5 +1,6 @@
 import type { ControllerContext, TimeDriven } from '@/controllers/context';
 import { applyWithTransition } from '@/controllers/gainTransition';
+import { observePause } from '@/controllers/observeStores';
 import { createRise } from '@/domain/dawnRise';
 import { createConstantRamp } from '@/domain/ramp';
 import { MINUTE_MS } from '@/domain/time';
@@ -63,9 +64,8 @@ export function createRiseController(context: ControllerContext): RiseController
   timer.subscribe(({ startedAt }, previous) => {
     if (startedAt !== null && startedAt !== previous.startedAt) declineRise();
   });
-  player.subscribe(({ status }, previous) => {
-    if (status === 'paused' && previous.status !== 'paused') endRise();
-  });
+  observePause(stores, endRise);
+
   function retargetRise(): void {
     const { rise, alarmTest } = wake.getState();
     if (rise === null) return;

@@ -1,4 +1,5 @@
 import type { ControllerContext, TimeDriven } from '@/controllers/context';
+import { observePause } from '@/controllers/observeStores';
 import type { PlaybackController } from '@/controllers/playbackController';
 import { advanceAlarm, RING_DURATION_MS, SNOOZE_DURATION_MS } from '@/domain/dawnAlarm';
 import { isRiseNoticeable } from '@/domain/dawnRise';
@@ -112,10 +113,7 @@ export function createWakeController(
     wake.setState({ birdsong: 'off', alarmTest: null });
   }
 
-  player.subscribe(({ status }, previous) => {
-    const hasPaused = status === 'paused' && previous.status !== 'paused';
-    if (hasPaused) wake.setState({ birdsong: 'off', alarmTest: null });
-  });
+  observePause(stores, () => wake.setState({ birdsong: 'off', alarmTest: null }));
 
   return {
     stopAlarm,

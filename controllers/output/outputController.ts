@@ -1,6 +1,4 @@
-import { createNanoEvents } from 'nanoevents';
-
-import type { Subscribe } from '@/domain/events';
+import { createEmitter, type Subscribe } from '@/domain/events';
 import { PAUSE_FADE_MS } from '@/domain/gain';
 import type { Layer, SoundEvent } from '@/domain/sound';
 import type { Mixer } from '@/dsp/createMixer';
@@ -51,7 +49,7 @@ export function createOutputController(
   createMixer: () => Mixer,
 ): OutputController {
   const { audio, clock, log } = services;
-  const emitter = createNanoEvents<{ soundEvent: (event: SoundEvent) => void }>();
+  const soundEvents = createEmitter<SoundEvent>();
   let stream: Stream | null = null;
   let failureCount = 0;
 
@@ -59,7 +57,7 @@ export function createOutputController(
     const queue = createBlockQueue(layers, {
       audio,
       createMixer,
-      onSoundEvent: (event) => emitter.emit('soundEvent', event),
+      onSoundEvent: soundEvents.emit,
       onRenderError: (cause) => log.logError('Synthesis failed and was restarted', cause),
     });
     const layersJson = JSON.stringify(layers);
@@ -172,6 +170,6 @@ export function createOutputController(
       handleFailure(new Error(`No block ended during ${checkLimit} progress checks`));
     },
 
-    subscribeToSoundEvents: (listener) => emitter.on('soundEvent', listener),
+    subscribeToSoundEvents: soundEvents.subscribe,
   };
 }

@@ -1,22 +1,15 @@
-import { createNanoEvents } from 'nanoevents';
-
-import type { Listener, Subscribe } from '@/domain/events';
-
-export interface AudioEventChannel<Event> {
-  emit: Listener<Event>;
-  subscribe: Subscribe<Event>;
-}
+import { createEmitter, type Emitter } from '@/domain/events';
 
 /**
  * Forwards events from the callbacks of react-native-audio-api. The library discards an exception
  * that a callback throws, so the channel logs it and continues with the next listener.
  */
-export function createAudioEventChannel<Event>(): AudioEventChannel<Event> {
-  const emitter = createNanoEvents<{ event: Listener<Event> }>();
+export function createAudioEventChannel<Event>(): Emitter<Event> {
+  const { emit, subscribe } = createEmitter<Event>();
   return {
-    emit: (event) => emitter.emit('event', event),
+    emit,
     subscribe: (listener) =>
-      emitter.on('event', (event) => {
+      subscribe((event) => {
         try {
           listener(event);
         } catch (error) {

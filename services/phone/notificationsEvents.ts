@@ -1,8 +1,7 @@
-import { createNanoEvents } from 'nanoevents';
 import { AppState } from 'react-native';
 
 import { RING_DURATION_MS, SNOOZE_DURATION_MS } from '@/domain/dawnAlarm';
-import type { Listener, Subscribe } from '@/domain/events';
+import { createEmitter, type Listener, type Subscribe } from '@/domain/events';
 import type { AlarmClockModule } from '@/modules/alarm-clock';
 import type { AlarmEvent } from '@/services/notifications';
 
@@ -37,14 +36,14 @@ export function observeRecordedEvents(recorder: EventRecorder, emit: Listener<Al
 export function createAlarmSubscribe(
   startObserving: (emit: Listener<AlarmEvent>) => void,
 ): Subscribe<AlarmEvent> {
-  const emitter = createNanoEvents<{ event: Listener<AlarmEvent> }>();
+  const { emit, subscribe } = createEmitter<AlarmEvent>();
   let isObserving = false;
 
   return (listener) => {
-    const unsubscribe = emitter.on('event', listener);
+    const unsubscribe = subscribe(listener);
     if (!isObserving) {
       isObserving = true;
-      startObserving((event) => emitter.emit('event', event));
+      startObserving(emit);
     }
     return unsubscribe;
   };
